@@ -1,0 +1,16 @@
+import { getActiveIntervals, loadFocusModule } from "@/modules/focus";
+import type { FocusService } from "@/src/services/focus";
+
+export function createNativeFocusService(): FocusService {
+  const focusModule = loadFocusModule();
+
+  return {
+    async isDoNotDisturbOn(channelId) {
+      return (await focusModule.isChannelSuppressed?.(channelId).catch(() => false)) ?? false;
+    },
+    async getFocusIntervals() {
+      const entries = await focusModule.getFocusLog?.().catch(() => []);
+      return getActiveIntervals(entries ?? []);
+    },
+  };
+}
