@@ -1,7 +1,7 @@
-import type { FocusService } from "@/src/services/focus";
+import type { FocusService } from "@/src/services/focusService";
 
 /** A browser does not expose the system's focus state. */
-export function createWebFocusService(): FocusService {
+export function createFocusService(): FocusService {
   return {
     isDoNotDisturbOn: async () => false,
     getFocusIntervals: async () => [],

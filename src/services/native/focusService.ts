@@ -1,7 +1,7 @@
 import { getActiveIntervals, loadFocusModule } from "@/modules/focus";
-import type { FocusService } from "@/src/services/focus";
+import type { FocusService } from "@/src/services/focusService";
 
-export function createNativeFocusService(): FocusService {
+export function createFocusService(): FocusService {
   const focusModule = loadFocusModule();
 
   return {

@@ -1,13 +1,13 @@
-import type { FocusService } from "@/src/services/focus";
+import type { FocusService } from "@/src/services/focusService";
 
 type FocusIntervals = Awaited<ReturnType<FocusService["getFocusIntervals"]>>;
 
-interface FakeFocusService extends FocusService {
+export interface FakeFocus extends FocusService {
   setDoNotDisturb(isOn: boolean): void;
   setFocusIntervals(intervals: FocusIntervals): void;
 }
 
-export function createFakeFocusService(): FakeFocusService {
+export function createFakeFocus(): FakeFocus {
   let isDoNotDisturbOn = false;
   let focusIntervals: FocusIntervals = [];
 
