@@ -43,9 +43,11 @@ export function getRoomLayout({ width, height }: Size, wallHeight: number): Room
     height: IMAGE_HEIGHT * scale,
   };
 
-  const catBottom = height - Math.max(CAT_BOTTOM_MARGIN * scale, SHEET_CLEARANCE);
-  const maxCatHeight = Math.max(catBottom - wallHeight, 0);
+  const maxCatBottom = height - SHEET_CLEARANCE;
+  const maxCatHeight = Math.max(maxCatBottom - wallHeight, 0);
   const catHeight = Math.min((CAT_WIDTH * scale) / CAT_ASPECT_RATIO, maxCatHeight);
+  const preferredCatBottom = Math.max(height - CAT_BOTTOM_MARGIN * scale, wallHeight + catHeight);
+  const catBottom = Math.min(preferredCatBottom, maxCatBottom);
   const catWidth = catHeight * CAT_ASPECT_RATIO;
   const cat = {
     left: (width - catWidth) / 2,
