@@ -1,0 +1,1 @@
+"""The sync and statistics server of the Purrtide app."""

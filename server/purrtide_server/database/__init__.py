@@ -1,0 +1,1 @@
+"""The PostgreSQL engine, per-request transactions and database preparation."""

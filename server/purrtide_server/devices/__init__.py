@@ -1,0 +1,1 @@
+"""Anonymous installs: registration, tokens, authentication and unlinking."""

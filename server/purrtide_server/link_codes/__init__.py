@@ -1,0 +1,1 @@
+"""Single-use codes with which a device joins a group."""

@@ -1,0 +1,1 @@
+"""Per-address rate limits for the endpoints that take no token."""
