@@ -3,7 +3,7 @@ import type { PhaseDurations } from "@/src/lib/records/pattern";
 export const LEAD_IN_SECONDS = 2;
 
 /** Keeps the player, and with it the app, running while a finished session is saved. */
-const SILENT_TAIL_SECONDS = 2;
+export const SILENT_TAIL_SECONDS = 2;
 const PURR_FADE_OUT_SECONDS = 60;
 const SHORT_SESSION_BREATH_COUNT = 3;
 
