@@ -1,0 +1,64 @@
+// Lets this file import the TypeScript plugins and constants below.
+import "tsx/cjs";
+
+import type { ExpoConfig } from "expo/config";
+
+import { version } from "./package.json";
+import { LIBRARY_PLUGINS } from "./plugins/libraryPlugins";
+import { ANDROID_PERMISSIONS, BLOCKED_ANDROID_PERMISSIONS } from "./plugins/permissions";
+import { LINK_SCHEME } from "./src/constants/links";
+import { LIGHT_COLORS } from "./src/ui/styles/colors";
+
+const APPLICATION_ID = "app.purrtide";
+
+export default {
+  name: "Purrtide",
+  slug: "purrtide",
+  description: "A cat who calls you to take three gentle breaths.",
+  version,
+  scheme: LINK_SCHEME,
+  icon: "./assets/images/icons/icon.png",
+  orientation: "default",
+  userInterfaceStyle: "automatic",
+  primaryColor: LIGHT_COLORS.primary,
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    appleTeamId: process.env.APPLE_TEAM_ID,
+    buildNumber: "1",
+    supportsTablet: true,
+    requireFullScreen: false,
+    config: { usesNonExemptEncryption: false },
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyAccessedAPITypes: [
+        {
+          NSPrivacyAccessedAPIType: "NSPrivacyAccessedAPICategoryUserDefaults",
+          // The Focus log in the app's own defaults, and the widget's data in the App Group's.
+          NSPrivacyAccessedAPITypeReasons: ["CA92.1", "1C8F.1"],
+        },
+      ],
+    },
+  },
+  android: {
+    package: APPLICATION_ID,
+    versionCode: 1,
+    // Automatic backup would upload the history, which stays on the device unless sync is on.
+    allowBackup: false,
+    adaptiveIcon: {
+      backgroundImage: "./assets/images/icons/adaptive-background.png",
+      foregroundImage: "./assets/images/icons/adaptive-foreground.png",
+      monochromeImage: "./assets/images/icons/adaptive-monochrome.png",
+    },
+    permissions: ANDROID_PERMISSIONS,
+    blockedPermissions: BLOCKED_ANDROID_PERMISSIONS,
+  },
+  web: { output: "single", favicon: "./assets/images/icons/favicon.png" },
+  plugins: [
+    ...LIBRARY_PLUGINS,
+    "./plugins/withAndroidLaunchIntent.ts",
+    "./plugins/withAndroidShortcuts.ts",
+    "./plugins/withAppIntents.ts",
+    "./plugins/withAsyncStorageSize.ts",
+    "./plugins/withCallResources.ts",
+  ],
+} satisfies ExpoConfig;
