@@ -20,6 +20,8 @@ import {
 import { decodeWav, encodeWav } from "./wav";
 import { EMPTY_HOLD, getWaveState } from "./waveEnvelope";
 
+/** Short, so that the sound answers the tap that starts a session. */
+const WAVE_FADE_IN_SECONDS = 0.2;
 const WAVE_FADE_OUT_SECONDS = 0.5;
 
 /** The contents of the WAV files in assets/sounds/session. */
@@ -59,7 +61,10 @@ function renderWaveCycle(durations: PhaseDurations, dark: Samples, bright: Sampl
 /** Fades in the end of the loop `dark`, which the start of the first cycle continues. */
 function renderLeadIn(dark: Samples): Samples {
   const leadIn = dark.slice(-toTrackSampleCount(LEAD_IN_SECONDS));
-  applyFade(leadIn, 0, toGain(EMPTY_HOLD.levelDb));
+  const gain = toGain(EMPTY_HOLD.levelDb);
+  const fadeSampleCount = toTrackSampleCount(WAVE_FADE_IN_SECONDS);
+  applyFade(leadIn.subarray(0, fadeSampleCount), 0, gain);
+  applyFade(leadIn.subarray(fadeSampleCount), gain, gain);
   return leadIn;
 }
 

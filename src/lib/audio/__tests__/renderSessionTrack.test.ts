@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 
 import { BOX_BREATHING, FOUR_SEVEN_EIGHT, LONG_EXHALE } from "@/src/constants/patterns";
 import {
@@ -128,7 +128,11 @@ describe("the track of box breathing", () => {
   });
 
   it("fades in from silence", () => {
-    expect(measurePeak(sliceSeconds(samples, 0, 0.02))).toBe(0);
+    expect(measurePeak(sliceSeconds(samples, 0, 0.004))).toBe(0);
+  });
+
+  it("is above -50 dBFS within 150 ms", () => {
+    expect(measureLevelDb(sliceSeconds(samples, 0.1, 0.15))).toBeGreaterThan(-50);
   });
 
   it("fades out before the last breath ends", () => {
