@@ -11,7 +11,10 @@ const SMALL_ICON_PATH = "assets/images/icons/notification-icon.png";
 const SOUND_NAMES = Object.values(CALL_SOUND_FILE_NAMES);
 
 // Notifee looks these resources up by name, so the resource shrinker finds no reference to them.
-const KEPT_RESOURCES = [...SOUND_NAMES.map((name) => `@raw/${name}`), "@drawable/notification_icon"];
+const KEPT_RESOURCES = [
+  ...SOUND_NAMES.map((name) => `@raw/${name}`),
+  "@drawable/notification_icon",
+];
 const KEEP_RULE = `<?xml version="1.0" encoding="utf-8"?>
 <resources xmlns:tools="http://schemas.android.com/tools" tools:keep="${KEPT_RESOURCES.join(",")}" />
 `;

@@ -3,7 +3,14 @@ import { cpSync, symlinkSync } from "node:fs";
 import path from "node:path";
 
 /** Prebuild rewrites package.json, so it gets copies of the small inputs. */
-const COPIED_PATHS = ["app.config.ts", "package.json", "tsconfig.json", "plugins", "modules", "src"];
+const COPIED_PATHS = [
+  "app.config.ts",
+  "package.json",
+  "tsconfig.json",
+  "plugins",
+  "modules",
+  "src",
+];
 const LINKED_PATHS = ["assets", "node_modules"];
 
 function runExpo(projectDirectory: string, commandArguments: string[]): string {
