@@ -1,0 +1,5 @@
+import type { KeepAwakeService } from "@/src/services/keepAwakeService";
+
+export function createKeepAwakeService(): KeepAwakeService {
+  return {};
+}

@@ -1,0 +1,4 @@
+export interface LifecycleService {
+  isForeground(): boolean;
+  onChange(listener: (isForeground: boolean) => void): void;
+}

@@ -1,0 +1,5 @@
+import type { AudioService } from "@/src/services/audioService";
+
+export function createAudioService(): AudioService {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { TokenService } from "@/src/services/tokenService";
+
+export function createTokenService(): TokenService {
+  return {};
+}

@@ -1,0 +1,8 @@
+export type StorageEntry = [key: string, value: string];
+
+/** The device's durable key-value storage. Each method rejects on failure. */
+export interface StorageService {
+  readEntries(): Promise<StorageEntry[]>;
+  writeEntries(entries: StorageEntry[]): Promise<void>;
+  removeKeys(keys: string[]): Promise<void>;
+}

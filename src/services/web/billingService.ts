@@ -1,0 +1,5 @@
+import type { BillingService } from "@/src/services/billingService";
+
+export function createBillingService(): BillingService {
+  return {};
+}

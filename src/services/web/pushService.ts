@@ -1,0 +1,5 @@
+import type { PushService } from "@/src/services/pushService";
+
+export function createPushService(): PushService {
+  return {};
+}
