@@ -1,0 +1,3 @@
+import type { ListenerContext } from "@/src/store/types";
+
+export function startLetterListeners(_context: ListenerContext): void {}

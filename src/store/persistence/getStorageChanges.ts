@@ -1,0 +1,48 @@
+import * as v from "valibot";
+
+import { hasSameItems } from "@/src/lib/hasSameItems";
+import type { StorageEntry } from "@/src/services/storageService";
+
+import { splitHistory } from "./historyPages";
+import {
+  STORAGE_VERSION,
+  STORED_SLICE_NAMES,
+  type StoredState,
+  storedStateSchema,
+} from "./storedState";
+
+interface StorageChanges {
+  entries: StorageEntry[];
+  removedKeys: string[];
+}
+
+/** Throws for a value that `readStoredState` would reject, which would block the next launch. */
+function serializeSlice(name: keyof StoredState, value: unknown): string {
+  v.parse(storedStateSchema.entries[name], value);
+  return JSON.stringify(value);
+}
+
+function getHistoryChanges(previous: StoredState | null, next: StoredState): StorageChanges {
+  if (previous?.history === next.history) return { entries: [], removedKeys: [] };
+
+  const previousPages = splitHistory(previous?.history ?? []);
+  const nextPages = splitHistory(next.history ?? []);
+  return {
+    entries: [...nextPages]
+      .filter(([key, page]) => !hasSameItems(previousPages.get(key) ?? [], page))
+      .map(([key, page]) => [key, serializeSlice("history", page)]),
+    removedKeys: [...previousPages.keys()].filter((key) => !nextPages.has(key)),
+  };
+}
+
+/** Returns the writes that turn `previous` into `next`. With `null`, everything is written. */
+export function getStorageChanges(previous: StoredState | null, next: StoredState): StorageChanges {
+  const { entries, removedKeys } = getHistoryChanges(previous, next);
+  for (const name of STORED_SLICE_NAMES) {
+    if (name !== "history" && next[name] !== previous?.[name]) {
+      entries.push([name, serializeSlice(name, next[name])]);
+    }
+  }
+  if (previous === null) entries.push(["version", String(STORAGE_VERSION)]);
+  return { entries, removedKeys };
+}

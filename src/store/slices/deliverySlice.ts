@@ -1,0 +1,3 @@
+import { createSlice } from "@reduxjs/toolkit";
+
+export const deliverySlice = createSlice({ name: "delivery", initialState: {}, reducers: {} });

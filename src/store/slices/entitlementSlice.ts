@@ -1,0 +1,14 @@
+import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+
+import { type Entitlement, NO_ENTITLEMENT } from "@/src/lib/records/entitlement";
+
+/** The last entitlement that the store reported, so that Plus works offline. */
+export const entitlementSlice = createSlice({
+  name: "entitlement",
+  initialState: NO_ENTITLEMENT,
+  reducers: {
+    entitlementChanged: (_state, action: PayloadAction<Entitlement>) => action.payload,
+  },
+});
+
+export const { entitlementChanged } = entitlementSlice.actions;

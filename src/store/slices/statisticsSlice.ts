@@ -1,0 +1,6 @@
+import { createSlice } from "@reduxjs/toolkit";
+import * as v from "valibot";
+
+export const statisticsSchema = v.object({});
+
+export const statisticsSlice = createSlice({ name: "statistics", initialState: {}, reducers: {} });
