@@ -1,0 +1,8 @@
+const path = require("node:path");
+
+const { getConfig } = require("expo/config");
+
+const { exp } = getConfig(path.resolve(__dirname, ".."), { skipPlugins: true });
+const { name, slug, scheme, version, userInterfaceStyle } = exp;
+
+module.exports = { name, slug, scheme, version, userInterfaceStyle, web: { output: "single" } };

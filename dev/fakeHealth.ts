@@ -1,0 +1,5 @@
+import type { HealthService } from "@/src/services/healthService";
+
+export function createFakeHealth(): HealthService {
+  return {};
+}

@@ -1,0 +1,7 @@
+import type { ReactNode } from "react";
+
+import type { ControlsProps } from "./ControlGroup";
+
+export function HealthControls(_props: ControlsProps): ReactNode {
+  return null;
+}

@@ -1,0 +1,7 @@
+import type { ReactNode } from "react";
+
+import type { ControlsProps } from "./ControlGroup";
+
+export function HistoryControls(_props: ControlsProps): ReactNode {
+  return null;
+}

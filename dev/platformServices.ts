@@ -1,0 +1,1 @@
+export { createNativeServices as createPlatformServices } from "@/src/services/native/createNativeServices";

@@ -1,0 +1,1 @@
+export { createWebServices as createPlatformServices } from "@/src/services/web/createWebServices";
