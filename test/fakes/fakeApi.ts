@@ -1,0 +1,5 @@
+import type { ApiService } from "@/src/services/apiService";
+
+export function createFakeApi(): ApiService {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { BackupFileService } from "@/src/services/backupFileService";
+
+export function createFakeBackupFile(): BackupFileService {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { HapticsService } from "@/src/services/hapticsService";
+
+export function createFakeHaptics(): HapticsService {
+  return {};
+}

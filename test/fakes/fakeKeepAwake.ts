@@ -1,0 +1,5 @@
+import type { KeepAwakeService } from "@/src/services/keepAwakeService";
+
+export function createFakeKeepAwake(): KeepAwakeService {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { LinkService } from "@/src/services/linkService";
+
+export function createFakeLinks(): LinkService {
+  return {};
+}

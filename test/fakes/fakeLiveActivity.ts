@@ -1,0 +1,5 @@
+import type { LiveActivityService } from "@/src/services/liveActivityService";
+
+export function createFakeLiveActivity(): LiveActivityService {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { NetworkService } from "@/src/services/networkService";
+
+export function createFakeNetwork(): NetworkService {
+  return {};
+}

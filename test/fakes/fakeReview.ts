@@ -1,0 +1,5 @@
+import type { ReviewService } from "@/src/services/reviewService";
+
+export function createFakeReview(): ReviewService {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { TokenService } from "@/src/services/tokenService";
+
+export function createFakeToken(): TokenService {
+  return {};
+}

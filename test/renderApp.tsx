@@ -1,0 +1,13 @@
+import { act, render } from "@testing-library/react-native";
+
+import { App } from "@/src/app/App";
+
+import { createTestStore, flushPromises, type TestStoreOptions } from "./createTestStore";
+
+/** Launches the whole app on fakes and waits for its first screen. */
+export async function renderApp(options: TestStoreOptions = {}) {
+  const { store, services } = await createTestStore(options);
+  render(<App store={store} />);
+  await act(flushPromises);
+  return { store, services };
+}
