@@ -1,5 +1,15 @@
 import type { LinkService } from "@/src/services/linkService";
 
-export function createFakeLinks(): LinkService {
-  return {};
+/** `launchUrl` is the link that started the app. */
+export function createFakeLinks(launchUrl?: string) {
+  let listener: (url: string) => void = () => {};
+
+  const service: LinkService = {
+    onLink(newListener) {
+      listener = newListener;
+      if (launchUrl !== undefined) listener(launchUrl);
+    },
+  };
+
+  return { ...service, openLink: (url: string) => listener(url) };
 }

@@ -1,5 +1,6 @@
 import type { LiveActivityService } from "@/src/services/liveActivityService";
 
+/** A browser has no Live Activities. */
 export function createLiveActivityService(): LiveActivityService {
-  return {};
+  return { show: async () => {}, end: async () => {} };
 }

@@ -1,5 +1,6 @@
 import type { WidgetService } from "@/src/services/widgetService";
 
+/** A browser has no widgets. */
 export function createWidgetService(): WidgetService {
-  return {};
+  return { update: async () => {} };
 }
