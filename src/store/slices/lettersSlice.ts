@@ -28,6 +28,10 @@ export const lettersSlice = createSlice({
     lettersSaved(state, action: PayloadAction<Letter[]>) {
       mergeLetters(state, action.payload, "backup");
     },
+    /** The payload is the letter's `weekStart`. */
+    letterRead(state, { payload: weekStart }: PayloadAction<string>) {
+      if (weekStart > (state.lastReadWeekStart ?? "")) state.lastReadWeekStart = weekStart;
+    },
   },
   extraReducers: (builder) => {
     builder.addCase(recordsMerged, (state, { payload: { records, origin } }) => {
@@ -36,4 +40,4 @@ export const lettersSlice = createSlice({
   },
 });
 
-export const { lettersSaved } = lettersSlice.actions;
+export const { lettersSaved, letterRead } = lettersSlice.actions;
