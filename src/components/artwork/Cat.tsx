@@ -1,22 +1,17 @@
-import type { ReactElement } from "react";
+import { lazy, type ReactElement, Suspense, useCallback, useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import Animated, {
-  type SharedValue,
-  useAnimatedStyle,
-  useReducedMotion,
-} from "react-native-reanimated";
+import type { SharedValue } from "react-native-reanimated";
 
 import type { Breed, Cushion } from "@/src/constants/appearance";
 
-import { BODY_PIVOT, CAT_CANVAS, MAX_BODY_SWELL, MAX_HEAD_LIFT, TAIL_PIVOT } from "./catGeometry";
-import { BREED_IMAGES, CUSHION_IMAGES } from "./catImages";
-import { CatLayer } from "./CatLayer";
-import { BLINK_ANIMATIONS, IDLE_ANIMATIONS } from "./idleAnimations";
-import { useIsScreenFocused } from "./useIsScreenFocused";
+import { CAT_CANVAS } from "./catGeometry";
+import { type CatEyes, StillCat } from "./StillCat";
 
-const BLINK_FRAMES = ["open", "half", "closed"] as const;
+/** Keeps the evaluation of Reanimated out of start-up and out of screen transitions. */
+const IDLE_DELAY_MS = 1000;
 
-export type CatEyes = "open" | "closed" | "happy";
+// If the import fails, the still cat stays.
+const AnimatedCat = lazy(() => import("./AnimatedCat").catch(() => ({ default: () => <></> })));
 
 interface CatProps {
   breed: Breed;
@@ -37,73 +32,30 @@ export function Cat({
   isNight = false,
   breathLevel,
 }: CatProps): ReactElement {
-  const isFocused = useIsScreenFocused();
-  const isMotionReduced = useReducedMotion();
-  const isIdle = breathLevel === undefined && isFocused && !isMotionReduced;
-  const isGuided = breathLevel !== undefined && !isMotionReduced;
-  const isBlinking = isIdle && eyes === "open";
-  const eyeFrames = isBlinking ? BLINK_FRAMES : [eyes];
-
-  const images = BREED_IMAGES[breed];
+  const [isAnimated, setIsAnimated] = useState(breathLevel !== undefined);
+  const [isAnimatedCatDrawn, setIsAnimatedCatDrawn] = useState(false);
   const scale = width / CAT_CANVAS.width;
-  const layerProps = { scale, isNight };
+  const catProps = { breed, cushion, eyes, scale, isNight };
 
-  const guidedBodyStyle = useAnimatedStyle(() => ({
-    transform: [{ scaleY: 1 + MAX_BODY_SWELL * (breathLevel?.value ?? 0) }],
-  }));
-  const guidedHeadStyle = useAnimatedStyle(() => ({
-    transform: [{ translateY: -MAX_HEAD_LIFT * scale * (breathLevel?.value ?? 0) }],
-  }));
+  const removeStillCat = useCallback(() => setIsAnimatedCatDrawn(true), []);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setIsAnimated(true), IDLE_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   return (
     <View aria-hidden style={[styles.canvas, { width, height: CAT_CANVAS.height * scale }]}>
-      <CatLayer name="cushion" source={CUSHION_IMAGES[cushion]} {...layerProps} />
-      <Animated.View
-        style={[
-          StyleSheet.absoluteFill,
-          { transformOrigin: [BODY_PIVOT.x * scale, BODY_PIVOT.y * scale, 0] },
-          isIdle && IDLE_ANIMATIONS.body,
-          isGuided && guidedBodyStyle,
-        ]}
-      >
-        <CatLayer name="body" source={images.body} {...layerProps} />
-      </Animated.View>
-      <CatLayer name="paws" source={images.paws} {...layerProps} />
-      <Animated.View
-        style={[
-          StyleSheet.absoluteFill,
-          { transformOrigin: [TAIL_PIVOT.x * scale, TAIL_PIVOT.y * scale, 0] },
-          isIdle && IDLE_ANIMATIONS.tail,
-        ]}
-      >
-        <CatLayer name="tail" source={images.tail} {...layerProps} />
-      </Animated.View>
-      <Animated.View
-        style={[
-          StyleSheet.absoluteFill,
-          isIdle && IDLE_ANIMATIONS.head,
-          isGuided && guidedHeadStyle,
-        ]}
-      >
-        <CatLayer name="head" source={images.head} {...layerProps} />
-        {eyeFrames.map((frame) => (
-          <Animated.View
-            key={frame}
-            style={[
-              StyleSheet.absoluteFill,
-              frame !== eyes && styles.hidden,
-              isBlinking && frame !== "happy" && BLINK_ANIMATIONS[frame],
-            ]}
-          >
-            <CatLayer name="eyes" source={images.eyes[frame]} {...layerProps} />
-          </Animated.View>
-        ))}
-      </Animated.View>
+      {!isAnimatedCatDrawn && <StillCat {...catProps} />}
+      {isAnimated && (
+        <Suspense>
+          <AnimatedCat {...catProps} breathLevel={breathLevel} onLoad={removeStillCat} />
+        </Suspense>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   canvas: { pointerEvents: "none" },
-  hidden: { opacity: 0 },
 });

@@ -4,7 +4,7 @@ import type { ComponentProps } from "react";
 import { StyleSheet } from "react-native";
 import Animated, { makeMutable, useReducedMotion } from "react-native-reanimated";
 
-import { Cat } from "../Cat";
+import AnimatedCat from "../AnimatedCat";
 
 jest.mock("react-native-reanimated", () => ({
   ...jest.requireActual("react-native-reanimated"),
@@ -13,6 +13,14 @@ jest.mock("react-native-reanimated", () => ({
 }));
 
 type Navigation = ComponentProps<typeof NavigationContext>["value"];
+
+const PROPS = {
+  breed: "ginger",
+  cushion: "sage",
+  eyes: "open",
+  scale: 0.25,
+  isNight: false,
+} as const;
 
 function getLoopCount(): number {
   return screen
@@ -24,21 +32,21 @@ beforeEach(() => {
   jest.mocked(useReducedMotion).mockReturnValue(false);
 });
 
-describe("Cat", () => {
+describe("AnimatedCat", () => {
   it("animates the body, tail, head and three eye frames outside a navigator", () => {
-    render(<Cat breed="ginger" cushion="sage" width={300} />);
+    render(<AnimatedCat {...PROPS} />);
 
     expect(getLoopCount()).toBe(6);
   });
 
   it("does not blink with closed eyes", () => {
-    render(<Cat breed="ginger" cushion="sage" width={300} eyes="closed" />);
+    render(<AnimatedCat {...PROPS} eyes="closed" />);
 
     expect(getLoopCount()).toBe(3);
   });
 
   it("does not idle while it follows a breath level", () => {
-    render(<Cat breed="ginger" cushion="sage" width={300} breathLevel={makeMutable(0)} />);
+    render(<AnimatedCat {...PROPS} breathLevel={makeMutable(0)} />);
 
     expect(getLoopCount()).toBe(0);
   });
@@ -46,7 +54,7 @@ describe("Cat", () => {
   it("does not idle under Reduce Motion", () => {
     jest.mocked(useReducedMotion).mockReturnValue(true);
 
-    render(<Cat breed="ginger" cushion="sage" width={300} />);
+    render(<AnimatedCat {...PROPS} />);
 
     expect(getLoopCount()).toBe(0);
   });
@@ -56,7 +64,7 @@ describe("Cat", () => {
 
     render(
       <NavigationContext value={navigation as unknown as Navigation}>
-        <Cat breed="ginger" cushion="sage" width={300} />
+        <AnimatedCat {...PROPS} />
       </NavigationContext>,
     );
 
