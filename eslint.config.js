@@ -34,6 +34,7 @@ function restrictImports(files, patterns) {
 module.exports = defineConfig([
   { ignores: ["build", "dist", "ios", "android", "server", "**/.expo", "**/*.generated.ts"] },
   expoConfig,
+  { files: ["**/*.config.js"], languageOptions: { globals: { __dirname: "readonly" } } },
   { linterOptions: { reportUnusedDisableDirectives: "error" } },
   {
     files: ["**/*.{ts,tsx}"],

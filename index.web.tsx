@@ -1,9 +1,24 @@
 import { registerRootComponent } from "expo";
 
-import { App } from "@/src/app/App";
+import { WindowGate } from "@/src/app/desktop/WindowGate";
+import { activateDownloadedUpdate, registerServiceWorker } from "@/src/services/web/appUpdates";
 import { createWebServices } from "@/src/services/web/createWebServices";
-import { createStore } from "@/src/store/createStore";
+import { createWindowLock } from "@/src/services/web/windowLock";
+import { type AppStore, createStore } from "@/src/store/createStore";
+import { toastShown } from "@/src/store/slices/toastSlice";
 
-const store = createStore(createWebServices(process.env.EXPO_PUBLIC_API_URL));
+const windowLock = createWindowLock();
 
-registerRootComponent(() => <App store={store} />);
+async function launch(): Promise<AppStore> {
+  await windowLock.acquired;
+  await activateDownloadedUpdate();
+  const store = createStore(createWebServices(process.env.EXPO_PUBLIC_API_URL));
+  void registerServiceWorker(() =>
+    store.dispatch(toastShown("An update is ready. Reopen Purrtide to use it.")),
+  );
+  return store;
+}
+
+const pendingStore = launch();
+
+registerRootComponent(() => <WindowGate windowLock={windowLock} pendingStore={pendingStore} />);

@@ -5,7 +5,7 @@ import { createFakeBilling } from "./fakeBilling";
 import { createFakeHealth } from "./fakeHealth";
 import { createFakePush } from "./fakePush";
 import { getApiUrl } from "./getApiUrl";
-import { createPlatformServices } from "./platformServices";
+import { createPlatformServices } from "./platform";
 
 export interface DevServices extends Services {
   billing: ReturnType<typeof createFakeBilling>;

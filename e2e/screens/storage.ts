@@ -13,6 +13,13 @@ async function openWithStoredVersion(page: Page, version: string) {
 export default {
   unreadable: (page) => openWithStoredVersion(page, "{"),
   "newer-version": (page) => openWithStoredVersion(page, "99"),
+  async "other-window"(page) {
+    const firstWindow = await page.context().newPage();
+    await openApp(firstWindow);
+    await firstWindow.getByRole("tab", { name: "Home" }).waitFor();
+    await page.goto(URLS.dev);
+    await page.getByRole("button", { name: "Use this window" }).waitFor();
+  },
   async "write-failed"(page) {
     await page.addInitScript(() => {
       if (location.pathname === "/blank") return;

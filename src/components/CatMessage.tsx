@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
+import type { Appearance } from "@/src/constants/appearance";
 import { useAppSelector } from "@/src/hooks/store";
 import { selectAppearance } from "@/src/store/selectors/effectiveSettings";
 import { GAP } from "@/src/ui/styles/layout";
@@ -18,8 +19,17 @@ interface CatMessageProps {
 }
 
 /** An empty, error or waiting state: the cat above a message, centred in the free space. */
-export function CatMessage({ title, message, children }: CatMessageProps): ReactNode {
-  const { breed, cushion } = useAppSelector(selectAppearance);
+export function CatMessage(props: CatMessageProps): ReactNode {
+  return <CatMessageLayout appearance={useAppSelector(selectAppearance)} {...props} />;
+}
+
+/** `CatMessage` for a screen without a store. */
+export function CatMessageLayout({
+  appearance: { breed, cushion },
+  title,
+  message,
+  children,
+}: CatMessageProps & { appearance: Appearance }): ReactNode {
   const { width, height } = useWindowDimensions();
   const catWidth = Math.min(MAX_CAT_WIDTH, width * 0.75, height * 0.4);
 

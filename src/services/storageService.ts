@@ -5,4 +5,6 @@ export interface StorageService {
   readEntries(): Promise<StorageEntry[]>;
   writeEntries(entries: StorageEntry[]): Promise<void>;
   removeKeys(keys: string[]): Promise<void>;
+  /** Asks the platform never to evict the data. It can show a prompt. */
+  requestPersistence(): void;
 }

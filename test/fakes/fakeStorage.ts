@@ -17,6 +17,7 @@ export function createFakeStorage(initialEntries: StorageEntry[] = []) {
     async writeEntries(entries: StorageEntry[]) {
       for (const [key, value] of entries) values.set(key, value);
     },
+    requestPersistence() {},
     async removeKeys(keys: string[]) {
       for (const key of keys) values.delete(key);
     },

@@ -20,5 +20,6 @@ export function createStorageService(): StorageService {
     writeEntries: (entries) =>
       AsyncStorage.multiSet(entries.map(([key, value]) => [KEY_PREFIX + key, value])),
     removeKeys: (keys) => AsyncStorage.multiRemove(keys.map((key) => KEY_PREFIX + key)),
+    requestPersistence: () => {},
   };
 }

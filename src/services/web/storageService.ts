@@ -8,5 +8,6 @@ export function createStorageService(): StorageService {
     readEntries: () => entries<string, string>(objectStore),
     writeEntries: (newEntries) => setMany(newEntries, objectStore),
     removeKeys: (keys) => delMany(keys, objectStore),
+    requestPersistence: () => void navigator.storage.persist(),
   };
 }

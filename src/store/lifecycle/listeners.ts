@@ -2,6 +2,7 @@ import { appBackgrounded, appForegrounded } from "@/src/store/actions";
 import { reconcileSchedule } from "@/src/store/calls/reconcileSchedule";
 import { generateLetters } from "@/src/store/letters/thunks";
 import { flushStorage } from "@/src/store/persistence/thunks";
+import { onboardingCompleted } from "@/src/store/slices/installSlice";
 import { storageLoaded } from "@/src/store/slices/storageSlice";
 import type { AppThunk, ListenerContext } from "@/src/store/types";
 
@@ -16,7 +17,7 @@ function runBackgroundTask(): AppThunk<Promise<void>> {
 
 export function startLifecycleListeners(context: ListenerContext): void {
   const { dispatch, getState, startListening } = context;
-  const { backgroundTask, clock, lifecycle } = context.services;
+  const { backgroundTask, clock, lifecycle, storage } = context.services;
 
   function handleLifecycleChange(isForeground: boolean): void {
     if (!getState().storage.isLoaded) return;
@@ -29,6 +30,10 @@ export function startLifecycleListeners(context: ListenerContext): void {
   lifecycle.onChange(handleLifecycleChange);
   backgroundTask.register(() => dispatch(runWithStorage(runBackgroundTask())));
 
+  startListening({
+    actionCreator: onboardingCompleted,
+    effect: () => storage.requestPersistence(),
+  });
   startListening({
     actionCreator: storageLoaded,
     effect() {

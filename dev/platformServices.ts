@@ -1,1 +1,0 @@
-export { createNativeServices as createPlatformServices } from "@/src/services/native/createNativeServices";

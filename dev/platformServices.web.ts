@@ -1,1 +1,0 @@
-export { createWebServices as createPlatformServices } from "@/src/services/web/createWebServices";

@@ -1,0 +1,31 @@
+import { HOUR_MS } from "@/src/constants/time";
+
+/**
+ * Activates an update that was downloaded earlier, and reloads into it. It resolves only if there
+ * is none. An update is never activated later, because that deletes the files of the running app.
+ */
+export async function activateDownloadedUpdate(): Promise<void> {
+  const worker = (await navigator.serviceWorker.getRegistration())?.waiting;
+  if (!worker) return;
+
+  await new Promise(() => {
+    worker.addEventListener("statechange", () => window.location.reload());
+    worker.postMessage("activate");
+  });
+}
+
+/** Caches the app for offline use, and looks for an update now and each hour. */
+export async function registerServiceWorker(onUpdateDownloaded: () => void): Promise<void> {
+  const registration = await navigator.serviceWorker.register("/service-worker.js");
+
+  function watchDownload(): void {
+    registration.installing?.addEventListener("statechange", () => {
+      if (registration.waiting && registration.active) onUpdateDownloaded();
+    });
+  }
+
+  watchDownload();
+  registration.addEventListener("updatefound", watchDownload);
+  // The check fails while offline, and the next one repeats it.
+  setInterval(() => registration.update().catch(() => {}), HOUR_MS);
+}
