@@ -4,7 +4,10 @@ from purrtide_server.errors import ApiError, ErrorCode
 
 
 class BodyLimitMiddleware:
-    """Stops reading a request body, chunked or not, once it exceeds `max_bytes`."""
+    """Stops reading a request body, chunked or not, once it exceeds `max_bytes`.
+
+    Starlette's RequestBodyLimitMiddleware responds in plain text, without an error code.
+    """
 
     def __init__(self, app: ASGIApp, max_bytes: int) -> None:
         self.app = app

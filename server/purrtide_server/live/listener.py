@@ -6,6 +6,7 @@ from typing import get_args
 from uuid import UUID
 
 import psycopg
+from pydantic import ValidationError
 
 from purrtide_server.database.engine import get_connection_options
 from purrtide_server.live.notifications import CHANNEL, Notification
@@ -68,18 +69,19 @@ class NotificationListener:
         while True:
             try:
                 await self._listen()
-            except psycopg.Error as error:
+            except (psycopg.Error, ValidationError) as error:
                 logger.warning("LISTEN connection failed: %s", error)
             self.first_attempt_finished.set()
             await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
     async def _listen(self) -> None:
-        url = self._settings.sqlalchemy_url.set(drivername="postgresql")
-        async with await psycopg.AsyncConnection.connect(
-            url.render_as_string(hide_password=False),
-            autocommit=True,
+        url = self._settings.sqlalchemy_url
+        options = {
+            **url.translate_connect_args(username="user", database="dbname"),
+            **url.query,
             **get_connection_options(self._settings),
-        ) as connection:
+        }
+        async with await psycopg.AsyncConnection.connect(autocommit=True, **options) as connection:
             await connection.execute(f"LISTEN {CHANNEL}")
             self.first_attempt_finished.set()
             self._notify_all()  # Notifications sent while disconnected are lost.
