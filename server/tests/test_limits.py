@@ -27,6 +27,12 @@ def test_rejects_a_large_body_without_a_content_length(workers: Workers) -> None
     assert get_error(response) == (413, "bodyTooLarge")
 
 
+def test_rejects_an_object_with_33_fields_as_a_whole(client: TestClient) -> None:
+    response = client.post("/v1/devices", json=dict.fromkeys(range(33)))
+
+    assert response.json()["message"] == "body: Value error, expected at most 32 fields"
+
+
 def test_accepts_a_batch_of_1000_records(phone: Device) -> None:
     response = phone.send_push(sessions=[create_session(index) for index in range(1000)])
 
