@@ -13,6 +13,7 @@ import { installSlice } from "./slices/installSlice";
 import { lettersSlice } from "./slices/lettersSlice";
 import { paceTuningSlice } from "./slices/paceTuningSlice";
 import { patternsSlice } from "./slices/patternsSlice";
+import { pendingLinkSlice } from "./slices/pendingLinkSlice";
 import { preferencesSlice } from "./slices/preferencesSlice";
 import { statisticsSlice } from "./slices/statisticsSlice";
 import { storageSlice } from "./slices/storageSlice";
@@ -38,6 +39,7 @@ const combinedReducer = combineReducers({
   // In memory only.
   delivery: deliverySlice.reducer,
   environment: environmentSlice.reducer,
+  pendingLink: pendingLinkSlice.reducer,
   storage: storageSlice.reducer,
   syncStatus: syncStatusSlice.reducer,
   toast: toastSlice.reducer,
