@@ -1,3 +1,11 @@
+import { feelingSaved } from "@/src/store/slices/historySlice";
 import type { ListenerContext } from "@/src/store/types";
 
-export function startPaceTuningListeners(_context: ListenerContext): void {}
+import { tunePace } from "./thunks";
+
+export function startPaceTuningListeners({ dispatch, startListening }: ListenerContext): void {
+  startListening({
+    actionCreator: feelingSaved,
+    effect: ({ payload: feeling }) => dispatch(tunePace(feeling.sessionId)),
+  });
+}

@@ -1,11 +1,13 @@
 /** The settings in force: the stored ones with Plus, and their defaults without it. */
-import { createSelector } from "@reduxjs/toolkit";
+import { createSelector, weakMapMemoize } from "@reduxjs/toolkit";
 
 import { type Appearance, DEFAULT_APPEARANCE } from "@/src/constants/appearance";
 import { DEFAULT_WIND_DOWN_MINUTES } from "@/src/constants/limits";
 import { DEFAULT_PATTERN } from "@/src/constants/patterns";
+import { applyTuning } from "@/src/lib/paceTuning/paceTuning";
 import { isEntitlementActive } from "@/src/lib/records/entitlement";
 import type { Pattern } from "@/src/lib/records/pattern";
+import { isWinter } from "@/src/lib/season/winter";
 import type { RootState } from "@/src/store/types";
 
 import { selectNow, selectPatternsById } from "./common";
@@ -14,10 +16,19 @@ export function selectIsPlus(state: RootState): boolean {
   return isEntitlementActive(state.entitlement, selectNow(state));
 }
 
+export const selectIsWinter = createSelector(
+  [selectNow, (state: RootState) => state.environment.timeZone],
+  isWinter,
+);
+
 export const selectAppearance = createSelector(
-  [(state: RootState) => state.cat, selectIsPlus],
-  (cat, isPlus): Appearance =>
-    cat && isPlus ? { breed: cat.breed, cushion: cat.cushion, room: cat.room } : DEFAULT_APPEARANCE,
+  [(state: RootState) => state.cat, selectIsPlus, selectIsWinter],
+  (cat, isPlus, isWinterSeason): Appearance => {
+    if (!cat || !isPlus) return DEFAULT_APPEARANCE;
+    const isRoomOutOfSeason = cat.room === "winter" && !isWinterSeason;
+    const room = isRoomOutOfSeason ? DEFAULT_APPEARANCE.room : cat.room;
+    return { breed: cat.breed, cushion: cat.cushion, room };
+  },
 );
 
 export const selectCallSettings = createSelector(
@@ -25,11 +36,15 @@ export const selectCallSettings = createSelector(
   (settings, isPlus) => ({ ...settings, adaptive: isPlus && settings.adaptive }),
 );
 
-/** Returns the pattern to breathe for `patternId`, which defaults to the user's choice. */
+const applyTuningMemoized = weakMapMemoize(applyTuning);
+
+/** Returns the pattern to breathe, with its tuned exhale. `patternId` defaults to the user's choice. */
 export function selectPattern(state: RootState, patternId = state.preferences.patternId): Pattern {
-  const pattern = selectPatternsById(state).get(patternId);
-  const isAvailable = pattern && !pattern.deleted && (pattern.builtIn || selectIsPlus(state));
-  return isAvailable ? pattern : DEFAULT_PATTERN;
+  const isPlus = selectIsPlus(state);
+  const stored = selectPatternsById(state).get(patternId);
+  const isAvailable = stored && !stored.deleted && (stored.builtIn || isPlus);
+  const pattern = isAvailable ? stored : DEFAULT_PATTERN;
+  return isPlus ? applyTuningMemoized(pattern, state.paceTuning[pattern.id]) : pattern;
 }
 
 export const selectWindDownSettings = createSelector(

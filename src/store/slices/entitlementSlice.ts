@@ -7,7 +7,10 @@ export const entitlementSlice = createSlice({
   name: "entitlement",
   initialState: NO_ENTITLEMENT,
   reducers: {
-    entitlementChanged: (_state, action: PayloadAction<Entitlement>) => action.payload,
+    entitlementChanged(state, action: PayloadAction<Entitlement>) {
+      // Assigning equal fields keeps the state's identity, so an unchanged answer causes no write.
+      Object.assign(state, action.payload);
+    },
   },
 });
 
