@@ -1,7 +1,7 @@
 import type { Services } from "@/src/services/services";
 
 import { createDevClock, type DevClock } from "./devClock";
-import { createFakeBilling } from "./fakeBilling";
+import { createFakeBilling, readCachedEntitlement } from "./fakeBilling";
 import { createFakeHealth } from "./fakeHealth";
 import { createFakePush } from "./fakePush";
 import { getApiUrl } from "./getApiUrl";
@@ -20,7 +20,7 @@ export function createDevServices(): DevServices {
   const clock = createDevClock(services.clock);
   return {
     ...services,
-    billing: createFakeBilling(clock),
+    billing: createFakeBilling(clock, readCachedEntitlement(services.storage)),
     clock,
     health: createFakeHealth(),
     push: createFakePush(clock),

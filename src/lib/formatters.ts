@@ -16,6 +16,8 @@ export interface Formatters {
   formatMonth: Format;
   /** "4 January". */
   formatDate: Format;
+  /** "4 January 2027". */
+  formatDateWithYear: Format;
   /** "4 Jan". */
   formatShortDate: Format;
   /** "Monday 4 January". */
@@ -47,6 +49,11 @@ export function createFormatters({ languageTag, uses24HourClock }: Locale): Form
     formatWeekday: createFormat(dateLanguageTag, { weekday: "long" }),
     formatMonth: createFormat(dateLanguageTag, { month: "long" }),
     formatDate: createFormat(dateLanguageTag, { day: "numeric", month: "long" }),
+    formatDateWithYear: createFormat(dateLanguageTag, {
+      day: "numeric",
+      month: "long",
+      year: "numeric",
+    }),
     formatShortDate: createFormat(dateLanguageTag, { day: "numeric", month: "short" }),
     formatLongDate: createFormat(dateLanguageTag, {
       weekday: "long",
