@@ -2,8 +2,10 @@ import { createSelector } from "@reduxjs/toolkit";
 
 import { getWeekStart } from "@/src/lib/journey/calendar";
 import { getLastDueWeek } from "@/src/lib/letters/schedule";
+import { fillPatternNames, PARAGRAPH_SEPARATOR } from "@/src/lib/letters/wording";
 import type { Letter } from "@/src/lib/records/letter";
-import { selectNow } from "@/src/store/selectors/common";
+import { selectNow, selectPatternsById } from "@/src/store/selectors/common";
+import { selectIsPlus } from "@/src/store/selectors/effectiveSettings";
 import type { RootState } from "@/src/store/types";
 
 export function selectLastDueWeek(state: RootState): number {
@@ -21,7 +23,7 @@ export const selectLetters = createSelector(
   },
 );
 
-export function selectLatestLetter(state: RootState): Letter | undefined {
+function selectLatestLetter(state: RootState): Letter | undefined {
   return selectLetters(state)[0];
 }
 
@@ -29,3 +31,22 @@ export function selectHasUnreadLetter(state: RootState): boolean {
   const letter = selectLatestLetter(state);
   return letter !== undefined && letter.weekStart > (state.letters.lastReadWeekStart ?? "");
 }
+
+/** Returns the letter of `weekStart` with Plus, and the latest letter otherwise. */
+function selectAccessibleLetter(state: RootState, weekStart?: string): Letter | undefined {
+  const letters = selectIsPlus(state) ? selectLetters(state) : [];
+  return letters.find((letter) => letter.weekStart === weekStart) ?? selectLatestLetter(state);
+}
+
+/** What the Letter screen shows: all paragraphs with Plus, and the first one otherwise. */
+export const selectVisibleLetter = createSelector(
+  [selectAccessibleLetter, selectIsPlus, selectPatternsById],
+  (letter, isPlus, patternsById) => {
+    if (!letter) return null;
+    const paragraphs = fillPatternNames(letter.text, patternsById).split(PARAGRAPH_SEPARATOR);
+    return {
+      weekStart: letter.weekStart,
+      paragraphs: isPlus ? paragraphs : paragraphs.slice(0, 1),
+    };
+  },
+);

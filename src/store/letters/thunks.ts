@@ -1,5 +1,31 @@
-import type { AppThunk } from "@/src/store/types";
+import { createSelector } from "@reduxjs/toolkit";
 
+import { generateDueLetters } from "@/src/lib/letters/generateDueLetters";
+import { groupByWeek } from "@/src/lib/letters/weekSources";
+import { statisticsEventOccurred } from "@/src/store/actions";
+import { letterRead, lettersSaved } from "@/src/store/slices/lettersSlice";
+import type { AppThunk, RootState } from "@/src/store/types";
+
+const selectSourcesByWeek = createSelector([(state: RootState) => state.history], groupByWeek);
+
+/** Saves each letter that is due and missing or outdated. Without one, it dispatches nothing. */
 export function generateLetters(): AppThunk {
-  return () => {};
+  return (dispatch, getState, { services: { clock } }) => {
+    const state = getState();
+    if (!state.cat) return;
+    const letters = generateDueLetters({
+      sourcesByWeek: selectSourcesByWeek(state),
+      storedLetters: state.letters.items,
+      catCreatedAt: state.cat.createdAt,
+      now: clock.getTime(),
+    });
+    if (letters.length > 0) dispatch(lettersSaved(letters));
+  };
+}
+
+export function markLetterOpened(weekStart: string): AppThunk {
+  return (dispatch) => {
+    dispatch(letterRead(weekStart));
+    dispatch(statisticsEventOccurred("letterOpened"));
+  };
 }
