@@ -1,5 +1,6 @@
-import type { HapticsService } from "@/src/services/hapticsService";
+import type { BreathCue } from "@/src/services/hapticsService";
 
-export function createFakeHaptics(): HapticsService {
-  return {};
+export function createFakeHaptics() {
+  const playedCues: BreathCue[] = [];
+  return { playedCues, playCue: (cue: BreathCue) => void playedCues.push(cue) };
 }

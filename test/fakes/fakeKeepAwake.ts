@@ -1,5 +1,9 @@
-import type { KeepAwakeService } from "@/src/services/keepAwakeService";
-
-export function createFakeKeepAwake(): KeepAwakeService {
-  return {};
+export function createFakeKeepAwake() {
+  let isActive = false;
+  return {
+    isActive: () => isActive,
+    setIsActive(newIsActive: boolean) {
+      isActive = newIsActive;
+    },
+  };
 }

@@ -1,5 +1,5 @@
 import type { HapticsService } from "@/src/services/hapticsService";
 
 export function createHapticsService(): HapticsService {
-  return {};
+  return { playCue() {} };
 }
