@@ -5,7 +5,7 @@ import { hasErrorCode } from "@/src/services/apiService";
 import { dataErased } from "@/src/store/actions";
 import { flushStorage } from "@/src/store/persistence/thunks";
 import { catAdopted, catSaved } from "@/src/store/slices/catSlice";
-import { groupJoined, groupLeft, membershipRevoked } from "@/src/store/slices/syncSlice";
+import { groupAbandoned, groupLeft, membershipRevoked } from "@/src/store/slices/syncSlice";
 import { toastShown } from "@/src/store/slices/toastSlice";
 import type { AppThunk, ListenerContext } from "@/src/store/types";
 
@@ -30,12 +30,12 @@ export function startMembershipListeners(context: ListenerContext): void {
   const { dispatch, getState, startListening, services } = context;
 
   startListening({
-    matcher: isAnyOf(dataErased, groupJoined, groupLeft, membershipRevoked),
+    matcher: isAnyOf(dataErased, groupAbandoned, groupLeft, membershipRevoked),
     async effect(action, { getOriginalState }) {
       const deviceId = selectMembership(getOriginalState())?.deviceId;
       if (!deviceId) return;
       await dispatch(flushStorage());
-      if (dataErased.match(action) || groupJoined.match(action)) {
+      if (dataErased.match(action) || groupAbandoned.match(action)) {
         await dispatch(unlinkFormerDevice(deviceId));
       }
       // Without its device id, a token that cannot be removed is never read again.
@@ -47,8 +47,7 @@ export function startMembershipListeners(context: ListenerContext): void {
   startListening({
     actionCreator: catAdopted,
     effect({ payload: cat }, { getOriginalState }) {
-      // Before the first response from a group, the adopted cat is the group's own.
-      if (!selectMembership(getState())?.cursor) return;
+      if (!selectMembership(getState())) return;
       const nextUpdatedAt = getNextUpdatedAt(getOriginalState().cat, services.clock.getTime());
       dispatch(catSaved({ ...cat, updatedAt: Math.max(cat.updatedAt, nextUpdatedAt) }));
     },
