@@ -11,6 +11,12 @@ import { resolveNativeModules } from "./prebuild";
 
 const APP_GROUP = "<string>group.app.purrtide</string>";
 
+/** An object id in project.pbxproj with the name that follows it. */
+interface Reference {
+  value: string;
+  comment: string;
+}
+
 function assertTargetBuilds(
   projectDirectory: string,
   targetName: string,
@@ -19,8 +25,9 @@ function assertTargetBuilds(
 ): void {
   const project = IOSConfig.XcodeUtils.getPbxproj(projectDirectory);
   const [, target] = IOSConfig.Target.findNativeTargetByName(project, targetName);
-  const phaseId = target.buildPhases.find(({ comment }) => comment === phaseName)?.value ?? "";
-  const sections: Record<string, { files: { comment: string }[] }>[] = Object.values(
+  const phases: Reference[] = target.buildPhases;
+  const phaseId = phases.find(({ comment }) => comment === phaseName)?.value ?? "";
+  const sections: Record<string, { files: Reference[] }>[] = Object.values(
     project.hash.project.objects,
   );
   const files = sections.flatMap((section) => section[phaseId]?.files ?? []);
