@@ -1,4 +1,5 @@
 import { randomUUID } from "node:crypto";
+import { setImmediate } from "node:timers/promises";
 
 import { createFakeBilling } from "@/dev/fakeBilling";
 import { createFakeHealth } from "@/dev/fakeHealth";
@@ -65,11 +66,9 @@ export function createTestServices({ state = createOnboardedState(), services }:
   return { ...createFakeServices(state, services?.clock), ...services };
 }
 
-const { setImmediate: setRealImmediate } = jest.requireActual("node:timers");
-
 /** Waits until each promise chain that involves no timer has run. */
 export function flushPromises() {
-  return new Promise<void>((resolve) => setRealImmediate(resolve));
+  return setImmediate();
 }
 
 /** Launches the store, without a user interface, and waits for its start-up work. */
