@@ -22,15 +22,16 @@ function getCanonicalName(name: string): string {
 // A row of zone.tab is a country code, ISO 6709 coordinates with the latitude first, and a name.
 const southernNames = new Set(
   readRows("zone.tab")
-    .filter(([country, coordinates]) => !country.startsWith("#") && coordinates?.startsWith("-"))
-    .map(([, , name]) => getCanonicalName(name)),
+    .filter(([country, coordinates]) => !country?.startsWith("#") && coordinates?.startsWith("-"))
+    .map(([, , name = ""]) => getCanonicalName(name)),
 );
 
 // tzdata.zi starts with "# version <release>". It has "Z <name> ..." and "L <target> <name>" rows.
 const zoneRows = readRows("tzdata.zi");
-const version = zoneRows[0][2];
+const version = zoneRows[0]?.[2];
 const names = zoneRows
-  .flatMap(([type, first, second]) => ({ Z: [first], L: [second] })[type] ?? [])
+  .filter(([type]) => type === "Z" || type === "L")
+  .map(([type, first = "", second = ""]) => (type === "Z" ? first : second))
   .filter((name) => southernNames.has(getCanonicalName(name)))
   .sort();
 

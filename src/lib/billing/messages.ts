@@ -4,7 +4,7 @@ export type PurchaseResult = "purchased" | "cancelled" | "pending" | "failed";
 export type RestoreResult = "restored" | "nothingToRestore" | "failed";
 
 export const BILLING_MESSAGES: Record<PurchaseResult | RestoreResult, string> = {
-  purchased: "Plus is on. Thank you for looking after Purrtide.",
+  purchased: "Your purchase is complete. Plus is on.",
   cancelled: "Purchase cancelled. Nothing was charged.",
   pending: "Waiting for the store to confirm your purchase. Plus turns on as soon as it does.",
   restored: "Your purchase is restored. Plus is on.",

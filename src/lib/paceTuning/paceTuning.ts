@@ -53,6 +53,6 @@ export function getNextTuning(
   if (tightCount < TUNING_TIGHT_COUNT) return null;
 
   // A session from a device whose clock is ahead must not count a second time.
-  const changedAt = Math.max(now, latestEntries[0].session.startedAt);
+  const changedAt = Math.max(now, ...latestEntries.map(({ session }) => session.startedAt));
   return { baseExhale: pattern.exhale, exhale: exhale + 1, changedAt };
 }

@@ -10,5 +10,5 @@ export function selectHasSubscription(state: RootState): boolean {
 /** Returns `undefined` on the free tier. */
 export function selectPlanDescription(state: RootState): string | undefined {
   if (!selectIsPlus(state)) return undefined;
-  return describePlan(state.entitlement, selectFormatters(state).formatDate);
+  return describePlan(state.entitlement, selectFormatters(state).formatDateWithYear);
 }
