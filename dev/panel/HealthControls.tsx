@@ -1,7 +1,28 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 
-import type { ControlsProps } from "./ControlGroup";
+import type { FakeHealthMode } from "@/dev/fakeHealth";
 
-export function HealthControls(_props: ControlsProps): ReactNode {
-  return null;
+import { ControlGroup, type ControlsProps } from "./ControlGroup";
+
+export function HealthControls({ services: { health } }: ControlsProps): ReactNode {
+  const [mode, setMode] = useState(health.getMode);
+  const writtenMinutes = health.writes.map(({ minutes }) => `${minutes} min`).join(", ");
+
+  function changeMode(newMode: FakeHealthMode): void {
+    health.setMode(newMode);
+    setMode(newMode);
+  }
+
+  return (
+    <ControlGroup
+      title="Health"
+      description={`Mode: ${mode}. Entries written: ${writtenMinutes || "none"}.`}
+      actions={{
+        "Health granted": () => changeMode("granted"),
+        "Health denied": () => changeMode("denied"),
+        "Health writes fail": () => changeMode("failing"),
+        "No health store": () => changeMode("unavailable"),
+      }}
+    />
+  );
 }

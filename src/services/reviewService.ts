@@ -1,1 +1,4 @@
-export type ReviewService = object;
+export interface ReviewService {
+  /** The store page for writing a review, or `null` if the app's configuration names none. */
+  getReviewUrl(): string | null;
+}

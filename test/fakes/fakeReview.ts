@@ -1,5 +1,5 @@
 import type { ReviewService } from "@/src/services/reviewService";
 
-export function createFakeReview(): ReviewService {
-  return {};
+export function createFakeReview(reviewUrl: string | null = null): ReviewService {
+  return { getReviewUrl: () => reviewUrl };
 }
