@@ -1,7 +1,7 @@
 import { SECOND_MS } from "@/src/constants/time";
 import { hasErrorCode } from "@/src/services/apiService";
 import { groupLeft } from "@/src/store/slices/syncSlice";
-import { devicesLoaded } from "@/src/store/slices/syncStatusSlice";
+import { devicesLoaded, type LinkedDevice } from "@/src/store/slices/syncStatusSlice";
 import type { AppThunk } from "@/src/store/types";
 
 import { selectMembership } from "./selectors";
@@ -12,22 +12,30 @@ export interface LinkCode {
   code: string;
   /** On this device's clock. */
   expiresAt: number;
+  /** The group's devices when the code was issued. */
+  deviceIds: string[];
 }
 
 export function createLinkCode(): AppThunk<Promise<LinkCode>> {
   return async (dispatch, getState, { services: { clock } }) => {
     // The device that redeems the code adopts the group's cat, so the cat has to be there first.
     if (selectMembership(getState())?.lastSyncedAt === null) await dispatch(syncRecords());
+    const devices = await dispatch(loadDevices());
     const issued = await dispatch(sendWithToken((api, token) => api.createLinkCode(token)));
-    return { code: issued.code, expiresAt: clock.getTime() + issued.expiresInSeconds * SECOND_MS };
+    return {
+      code: issued.code,
+      expiresAt: clock.getTime() + issued.expiresInSeconds * SECOND_MS,
+      deviceIds: devices.map(({ id }) => id),
+    };
   };
 }
 
-export function loadDevices(): AppThunk<Promise<void>> {
+export function loadDevices(): AppThunk<Promise<LinkedDevice[]>> {
   return (dispatch, _getState, { getTaskQueue }) =>
     getTaskQueue("syncDevices")(async () => {
       const { devices } = await dispatch(sendWithToken((api, token) => api.listDevices(token)));
       dispatch(devicesLoaded(devices));
+      return devices;
     });
 }
 

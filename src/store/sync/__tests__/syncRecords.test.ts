@@ -1,0 +1,313 @@
+import { ApiError, type ApiSchemas } from "@/src/services/apiService";
+import { recordsMerged } from "@/src/store/actions";
+import { updateCat } from "@/src/store/cat/thunks";
+import { flushStorage } from "@/src/store/persistence/thunks";
+import { catAdopted } from "@/src/store/slices/catSlice";
+import { feelingSaved, sessionSaved } from "@/src/store/slices/historySlice";
+import { patternSaved } from "@/src/store/slices/patternsSlice";
+import { syncSwitched } from "@/src/store/slices/syncSlice";
+import { turnSyncOn } from "@/src/store/sync/joinGroup";
+import { selectSyncPhase } from "@/src/store/sync/selectors";
+import { flushPromises } from "@/test/createTestStore";
+import {
+  createCat,
+  createFeeling,
+  createPattern,
+  createRecordSet,
+  createSession,
+  TEST_START_TIME,
+} from "@/test/fixtures";
+import {
+  getServerGroup,
+  goOffline,
+  goOnline,
+  launchDevice,
+  launchLinkedDevice,
+  launchSyncedDevice,
+  restartDevice,
+  type TestDevice,
+} from "@/test/syncDevices";
+
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.clearAllTimers());
+
+function createHistory(length: number) {
+  return Array.from({ length }, (_, index) => ({
+    session: createSession({ startedAt: TEST_START_TIME + index * 1000 }),
+    feeling: null,
+  }));
+}
+
+/** Rejects each push for which `isRejected` is true. */
+function rejectPushes(
+  { services }: TestDevice,
+  error: ApiError,
+  isRejected: (records: ApiSchemas["RecordSet"]) => boolean,
+) {
+  services.api.setInterceptor(({ name, parameters }, send) => {
+    const body = parameters[1] as ApiSchemas["PushRequest"];
+    return name === "pushRecords" && isRejected(body.records) ? Promise.reject(error) : send();
+  });
+}
+
+describe("uploading", () => {
+  it("copies a session and its feeling to the other device", async () => {
+    const phone = await launchSyncedDevice();
+    const tablet = await launchLinkedDevice(phone);
+    const session = createSession();
+
+    phone.store.dispatch(sessionSaved(session));
+    await flushPromises();
+    phone.store.dispatch(feelingSaved(createFeeling(session, "tight")));
+    await flushPromises();
+
+    expect(tablet.store.getState().history).toEqual([
+      { session, feeling: createFeeling(session, "tight") },
+    ]);
+  });
+
+  it("copies the deletion of a pattern", async () => {
+    const pattern = createPattern();
+    const phone = await launchSyncedDevice({ patterns: [pattern] });
+    const tablet = await launchLinkedDevice(phone);
+
+    phone.store.dispatch(
+      patternSaved({ ...pattern, deleted: true, updatedAt: TEST_START_TIME + 1 }),
+    );
+    await flushPromises();
+
+    expect(tablet.store.getState().patterns).toMatchObject([{ deleted: true }]);
+  });
+
+  it("copies a history of several pages", async () => {
+    const phone = await launchSyncedDevice({ history: createHistory(2500) });
+
+    const tablet = await launchLinkedDevice(phone);
+
+    expect(tablet.store.getState().history).toHaveLength(2500);
+  });
+
+  it("uploads an edit made while a push is in flight", async () => {
+    const phone = await launchSyncedDevice();
+    phone.services.api.setInterceptor(({ name }, send) => {
+      const result = send();
+      if (name === "pushRecords" && phone.store.getState().cat?.name === "First") {
+        phone.store.dispatch(updateCat({ name: "Second" }));
+      }
+      return result;
+    });
+
+    phone.store.dispatch(updateCat({ name: "First" }));
+    await flushPromises();
+
+    expect(getServerGroup(phone).getRecords().cat?.name).toBe("Second");
+  });
+
+  it("uploads an offline edit after a restart", async () => {
+    const phone = await launchSyncedDevice();
+    goOffline(phone);
+    phone.store.dispatch(updateCat({ name: "Tofu" }));
+
+    const restartedPhone = await restartDevice(phone);
+
+    expect(getServerGroup(restartedPhone).getRecords().cat?.name).toBe("Tofu");
+  });
+
+  it("resumes an interrupted first upload at the last acknowledged session", async () => {
+    const phone = await launchDevice({ history: createHistory(1500) });
+    rejectPushes(
+      phone,
+      new ApiError("unreachable"),
+      ({ sessions }) => sessions[0]?.startedAt > TEST_START_TIME,
+    );
+    await phone.store.dispatch(turnSyncOn());
+    await flushPromises();
+
+    const { services } = await restartDevice(phone);
+
+    const sessionCounts = services.api.requests
+      .filter(({ name }) => name === "pushRecords")
+      .map(
+        ({ parameters }) => (parameters[1] as ApiSchemas["PushRequest"]).records.sessions.length,
+      );
+    expect(sessionCounts.filter((count) => count > 0)).toEqual([501]);
+  });
+
+  it("uploads what changed while sync was off once it is on again", async () => {
+    const phone = await launchSyncedDevice();
+    phone.store.dispatch(syncSwitched({ isOn: false }));
+    phone.store.dispatch(updateCat({ name: "Tofu" }));
+
+    await phone.store.dispatch(turnSyncOn());
+    await flushPromises();
+
+    expect(getServerGroup(phone).getRecords().cat?.name).toBe("Tofu");
+  });
+
+  it("writes under 200 kB for one session while 20,000 await their first upload", async () => {
+    const phone = await launchDevice({ history: createHistory(20_000) });
+    rejectPushes(phone, new ApiError("unreachable"), () => true);
+    await phone.store.dispatch(turnSyncOn());
+    await flushPromises();
+    await phone.store.dispatch(flushStorage());
+    const writeEntries = jest.spyOn(phone.services.storage, "writeEntries");
+
+    phone.store.dispatch(sessionSaved(createSession()));
+    await flushPromises();
+    await phone.store.dispatch(flushStorage());
+
+    expect(writeEntries).toHaveBeenCalled();
+    expect(Buffer.byteLength(writeEntries.mock.calls.flat(3).join(""))).toBeLessThan(200_000);
+  });
+});
+
+describe("an imported backup", () => {
+  it("has its sessions uploaded", async () => {
+    const phone = await launchSyncedDevice();
+    const records = createRecordSet({ sessions: [createSession({ startedAt: 1000 })] });
+
+    phone.store.dispatch(recordsMerged({ records, origin: "backup" }));
+    await flushPromises();
+
+    expect(getServerGroup(phone).getRecords().sessions).toMatchObject([{ startedAt: 1000 }]);
+  });
+
+  it("replaces the cat on the other device, even if its cat is older", async () => {
+    const phone = await launchSyncedDevice();
+    const tablet = await launchLinkedDevice(phone);
+
+    phone.store.dispatch(catAdopted(createCat({ name: "Tofu", updatedAt: 1000 })));
+    await flushPromises();
+
+    expect(tablet.store.getState().cat?.name).toBe("Tofu");
+  });
+});
+
+describe("conflicts", () => {
+  it("lets a later edit win although its device's clock is a year behind", async () => {
+    const phone = await launchSyncedDevice();
+    const tablet = await launchLinkedDevice(phone);
+    tablet.services.clock.setTime("2026-01-11T08:00:00Z");
+    phone.store.dispatch(updateCat({ name: "Earlier" }));
+    await flushPromises();
+
+    tablet.store.dispatch(updateCat({ name: "Later" }));
+    await flushPromises();
+
+    expect(phone.store.getState().cat?.name).toBe("Later");
+  });
+
+  it("gives a tie to the edit that reached the server first", async () => {
+    const phone = await launchSyncedDevice();
+    const tablet = await launchLinkedDevice(phone);
+    goOffline(tablet);
+    tablet.store.dispatch(updateCat({ name: "Second" }));
+    phone.store.dispatch(updateCat({ name: "First" }));
+    await flushPromises();
+
+    await goOnline(tablet);
+
+    expect([phone, tablet].map(({ store }) => store.getState().cat?.name)).toEqual([
+      "First",
+      "First",
+    ]);
+  });
+});
+
+describe("a restored server database", () => {
+  it("gets the lost records again, and the device keeps them", async () => {
+    const phone = await launchSyncedDevice();
+    const restoreBackup = getServerGroup(phone).createBackup();
+    phone.store.dispatch(sessionSaved(createSession()));
+    await flushPromises();
+
+    restoreBackup();
+    phone.services.lifecycle.setForeground(true);
+    await flushPromises();
+
+    expect(getServerGroup(phone).getRecords().sessions).toHaveLength(1);
+    expect(phone.store.getState().history).toHaveLength(1);
+  });
+});
+
+describe("refused records", () => {
+  it("skips one rejected record, uploads the others and reports it", async () => {
+    const history = createHistory(9);
+    const phone = await launchDevice({ history });
+    rejectPushes(phone, new ApiError("invalidRequest"), ({ sessions }) =>
+      sessions.some(({ id }) => id === history[3].session.id),
+    );
+
+    await phone.store.dispatch(turnSyncOn());
+    await flushPromises();
+
+    expect(getServerGroup(phone).getRecords().sessions).toHaveLength(8);
+    expect(phone.store.getState().sync.membership?.hasSkippedRecords).toBe(true);
+  });
+
+  it("pauses with the outbox intact if the server rejects every record", async () => {
+    const phone = await launchDevice({ history: createHistory(100) });
+    rejectPushes(phone, new ApiError("invalidRequest"), () => true);
+
+    await phone.store.dispatch(turnSyncOn());
+    await flushPromises();
+
+    expect(selectSyncPhase(phone.store.getState())).toBe("paused");
+    expect(phone.store.getState().sync.membership?.outbox.fullUploadFrom).toBe(0);
+  });
+
+  it("splits a batch whose body is too large", async () => {
+    const phone = await launchDevice({ history: createHistory(10) });
+    rejectPushes(phone, new ApiError("bodyTooLarge"), ({ sessions }) => sessions.length > 3);
+
+    await phone.store.dispatch(turnSyncOn());
+    await flushPromises();
+
+    expect(getServerGroup(phone).getRecords().sessions).toHaveLength(10);
+  });
+
+  it("skips a pulled record that this version cannot store, and reports it", async () => {
+    const phone = await launchSyncedDevice();
+    const cat = createCat({ breed: "sphynx" as never, updatedAt: TEST_START_TIME + 1 });
+    const records = createRecordSet({ cat, patterns: [createPattern()] });
+    getServerGroup(phone).pushRecords("newer-device", { cursor: null, records });
+
+    phone.services.lifecycle.setForeground(true);
+    await flushPromises();
+
+    expect(phone.store.getState()).toMatchObject({
+      cat: { breed: "ginger" },
+      patterns: [{ name: "Slow tide" }],
+      sync: { membership: { hasSkippedRecords: true } },
+    });
+  });
+});
+
+describe("a full group", () => {
+  async function launchFullGroup() {
+    const phone = await launchSyncedDevice();
+    const tablet = await launchLinkedDevice(phone);
+    rejectPushes(phone, new ApiError("recordLimitReached"), ({ sessions }) => sessions.length > 0);
+    phone.store.dispatch(sessionSaved(createSession()));
+    await flushPromises();
+    return { phone, tablet };
+  }
+
+  it("pauses sync with the reason", async () => {
+    const { phone } = await launchFullGroup();
+
+    expect(phone.store.getState().syncStatus.failure).toEqual({ reason: "recordLimitReached" });
+  });
+
+  it.each([
+    ["phone", "tablet"],
+    ["tablet", "phone"],
+  ] as const)("still copies a rename from the %s to the %s", async (sender, receiver) => {
+    const devices = await launchFullGroup();
+
+    devices[sender].store.dispatch(updateCat({ name: "Tofu" }));
+    await flushPromises();
+
+    expect(devices[receiver].store.getState().cat?.name).toBe("Tofu");
+  });
+});

@@ -1,0 +1,75 @@
+import { ApiError, type ApiErrorCode } from "@/src/services/apiService";
+import type { StoredState } from "@/src/store/persistence/storedState";
+import { flushStorage } from "@/src/store/persistence/thunks";
+import { acceptInvitation, redeemLinkCode, turnSyncOn } from "@/src/store/sync/joinGroup";
+import { createLinkCode } from "@/src/store/sync/manageGroup";
+
+import { createTestStore, flushPromises } from "./createTestStore";
+import { createFakeApi } from "./fakes/fakeApi";
+import { createFakeServer } from "./fakes/fakeServer";
+import { createFakeStorage } from "./fakes/fakeStorage";
+import { createOnboardedState } from "./storedState";
+
+export type TestDevice = Awaited<ReturnType<typeof createTestStore>>;
+
+export function launchDevice(state: StoredState = {}, server = createFakeServer()) {
+  return createTestStore({
+    state: createOnboardedState(state),
+    services: { api: createFakeApi(server) },
+  });
+}
+
+/** Launches a device, turns sync on and waits for the first upload. */
+export async function launchSyncedDevice(state: StoredState = {}) {
+  const device = await launchDevice(state);
+  await device.store.dispatch(turnSyncOn());
+  await flushPromises();
+  return device;
+}
+
+export async function linkDevices(host: TestDevice, guest: TestDevice) {
+  const { code } = await host.store.dispatch(createLinkCode());
+  await guest.store.dispatch(acceptInvitation(await guest.store.dispatch(redeemLinkCode(code))));
+  await flushPromises();
+}
+
+/** Launches a device and links it to the group of `host`. */
+export async function launchLinkedDevice(host: TestDevice, state: StoredState = {}) {
+  const guest = await launchDevice(state, host.services.api.server);
+  await linkDevices(host, guest);
+  return guest;
+}
+
+/** Ends the app's process, whose requests then never complete, and launches it again. */
+export async function restartDevice({ store, services }: TestDevice) {
+  await store.dispatch(flushStorage());
+  services.api.setInterceptor(() => new Promise(() => {}));
+  services.lifecycle.setForeground(false);
+  await flushPromises();
+  const { clock, token } = services;
+  const storage = createFakeStorage([...services.storage.values]);
+  return createTestStore({
+    services: { api: createFakeApi(services.api.server), clock, storage, token },
+  });
+}
+
+export function getServerGroup({ store, services }: TestDevice) {
+  const deviceId = store.getState().sync.membership?.deviceId;
+  return services.api.server.devices.find(({ id }) => id === deviceId)!.group;
+}
+
+/** Makes each request of `device` fail with `code` before it reaches the server. */
+export function failRequests({ services }: TestDevice, code: ApiErrorCode = "unreachable") {
+  services.api.setInterceptor(() => Promise.reject(new ApiError(code)));
+}
+
+export function goOffline(device: TestDevice) {
+  failRequests(device);
+  device.services.network.setOnline(false);
+}
+
+export function goOnline({ services }: TestDevice) {
+  services.api.setInterceptor(null);
+  services.network.setOnline(true);
+  return flushPromises();
+}
