@@ -6,10 +6,11 @@ import { StyleSheet, View } from "react-native";
 
 import { useAppSelector } from "@/src/hooks/store";
 import { useColors } from "@/src/hooks/useColors";
+import { useWeekFormat } from "@/src/hooks/useWeekFormat";
 import { formatCount } from "@/src/lib/formatters";
-import { getMondayTime, parseWeekStart } from "@/src/lib/journey/calendar";
+import { parseWeekStart } from "@/src/lib/journey/calendar";
 import { selectHasUnreadLetter, selectLetters } from "@/src/store/letters/selectors";
-import { selectCatName, selectFormatters } from "@/src/store/selectors/common";
+import { selectCatName } from "@/src/store/selectors/common";
 import { CARD_PADDING, GAP, RADIUS } from "@/src/ui/styles/layout";
 
 import { Badge } from "./Badge";
@@ -28,12 +29,12 @@ export function LetterCard({ route = "Letter" }: LetterCardProps): ReactNode {
   const catName = useAppSelector(selectCatName);
   const letters = useAppSelector(selectLetters);
   const isUnread = useAppSelector(selectHasUnreadLetter);
-  const { formatDate } = useAppSelector(selectFormatters);
+  const formatWeek = useWeekFormat();
 
   function getDescription(): string {
     if (!letters[0]) return "The first one comes on a Monday";
     if (route === "Letters") return formatCount(letters.length, "week");
-    return `Week of ${formatDate(getMondayTime(parseWeekStart(letters[0].weekStart)))}`;
+    return `Week of ${formatWeek(parseWeekStart(letters[0].weekStart))}`;
   }
 
   const title = route === "Letters" ? `Letters from ${catName}` : `A letter from ${catName}`;

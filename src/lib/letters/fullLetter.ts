@@ -3,7 +3,7 @@ import { countAnswers, formatSofterCount, getSofterPercent } from "@/src/lib/jou
 import { getBestOption, MIN_RANKED_ANSWERS, rankOptions } from "@/src/lib/journey/rankOptions";
 import type { FeelingSummary } from "@/src/lib/journey/summarizeFeelings";
 
-import { spellHour, spellNumber, spellPattern, spellTimes, type Variants } from "./wording";
+import { spellHour, spellNumber, spellPattern, type Variants } from "./wording";
 
 export function getBestOptionSentences({ byPatternId, byHour }: FeelingSummary): Variants[] {
   const pattern = getBestOption(rankOptions(byPatternId));
@@ -60,9 +60,9 @@ function getCountChangeSentences(sessionCount: number, previousCount: number): V
   const visits = difference === 1 ? "visit" : "visits";
   if (sessionCount > previousCount) {
     return [
-      `You came ${spellTimes(difference)} more than the week before, not that I sit by the door.`,
+      `You paid me ${amount} more ${visits} than the week before, not that I sit by the door.`,
       `That was ${amount} more ${visits} than the week before, and I noticed.`,
-      `I had ${amount} more ${visits} than the week before, and I feel thoroughly spoiled.`,
+      `With ${amount} more ${visits} than the week before, I feel thoroughly spoiled.`,
     ];
   }
   if (sessionCount < previousCount) {
@@ -97,7 +97,7 @@ export function getChangeSentences(week: FeelingSummary, previous: FeelingSummar
       `Softer went ${change} of your answers, and weeks are allowed to differ.`,
       `Your softer answers went ${change}, and I am just as fond of you.`,
     ]);
-  } else {
+  } else if (percent > 0) {
     sentences.push([`Your softer answers stayed at ${percent}%.`]);
   }
   return sentences;

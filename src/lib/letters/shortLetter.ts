@@ -1,8 +1,15 @@
 /** The first paragraph. Each variant is one sentence, so the paragraph has three. */
 import { countAnswers, type FeelingCounts } from "@/src/lib/journey/feelingCounts";
+import type { FeelingValue } from "@/src/lib/records/feeling";
 
 import type { WeekFacts } from "./weekFacts";
-import { spellNumber, spellTimes, spellWeekday, type Variants } from "./wording";
+import {
+  MAX_SPELLED_NUMBER,
+  spellNumber,
+  spellTimes,
+  spellWeekday,
+  type Variants,
+} from "./wording";
 
 const FOND_CLOSINGS: Variants = [
   "I have kept your side of the cushion warm.",
@@ -20,7 +27,7 @@ const COMFORTING_CLOSINGS: Variants = [
 ];
 
 function isMostlyTight(counts: FeelingCounts): boolean {
-  return 2 * counts.tight > countAnswers(counts);
+  return counts.tight > counts.softer && 2 * counts.tight >= countAnswers(counts);
 }
 
 function getOpenings({ sessionCount, sessionCountsByWeekday }: WeekFacts): Variants {
@@ -64,9 +71,20 @@ function getSingleAnswerSentences({ sessionCount, total }: WeekFacts): Variants 
   ];
 }
 
+/** "two of the five times you told me". */
+function describeShare(counts: FeelingCounts, value: FeelingValue): string {
+  const answerCount = countAnswers(counts);
+  const answers = spellNumber(answerCount);
+  if (counts[value] === answerCount) {
+    return answerCount === 2 ? "both times you told me" : `all ${answers} times you told me`;
+  }
+  const count = answerCount > MAX_SPELLED_NUMBER ? counts[value] : spellNumber(counts[value]);
+  return `${count} of the ${answers} times you told me`;
+}
+
 function getFeelingSentences(facts: WeekFacts): Variants {
-  const { softer, tight } = facts.total;
-  const answerCount = countAnswers(facts.total);
+  const { total } = facts;
+  const answerCount = countAnswers(total);
   if (answerCount === 0) {
     return [
       "You kept how it felt to yourself, which any cat would respect.",
@@ -75,27 +93,27 @@ function getFeelingSentences(facts: WeekFacts): Variants {
   }
   if (answerCount === 1) return getSingleAnswerSentences(facts);
 
-  const everyTime = answerCount === 2 ? "both times" : `all ${spellNumber(answerCount)} times`;
-  const describeShare = (count: number): string =>
-    `${count === answerCount ? everyTime : `${count} of the ${answerCount} times`} you told me`;
-  if (isMostlyTight(facts.total)) {
+  if (isMostlyTight(total)) {
+    const share = describeShare(total, "tight");
     return [
-      `You felt tight ${describeShare(tight)}, and I am glad you were honest with me.`,
-      `It sounds like a heavy week, because you felt tight ${describeShare(tight)}.`,
-      `You felt tight ${describeShare(tight)}, and still you came and sat with me.`,
+      `You felt tight ${share}, and I am glad you were honest with me.`,
+      `It sounds like a heavy week, because you felt tight ${share}.`,
+      `You felt tight ${share}, and still you came and sat with me.`,
     ];
   }
-  if (softer === 0) {
+  if (total.softer === 0) {
+    const share = describeShare(total, "same");
     return [
-      `You felt the same ${describeShare(facts.total.same)}, and sitting together counts anyway.`,
-      `You felt the same ${describeShare(facts.total.same)}, and some weeks are like that.`,
+      `You felt the same ${share}, and sitting together counts anyway.`,
+      `You felt the same ${share}, and some weeks are like that.`,
     ];
   }
+  const share = describeShare(total, "softer");
   return [
-    `You felt softer ${describeShare(softer)}, and I purred about it.`,
-    `You came away softer ${describeShare(softer)}.`,
-    `You felt softer ${describeShare(softer)}, and I take only a little of the credit.`,
-    `My ears went up at the word softer, which I heard in ${softer} of your ${answerCount} answers.`,
+    `You felt softer ${share}, and I purred about it.`,
+    `You came away softer ${share}.`,
+    `You felt softer ${share}, and I take only a little of the credit.`,
+    `The word was softer ${share}, and it always makes my ears go up.`,
   ];
 }
 

@@ -10,6 +10,8 @@ export const PARAGRAPH_SEPARATOR = "\n\n";
 const NUMBER_WORDS = "zero one two three four five six seven eight nine ten eleven twelve".split(
   " ",
 );
+export const MAX_SPELLED_NUMBER = NUMBER_WORDS.length - 1;
+
 const WEEKDAY_NAMES = "Monday Tuesday Wednesday Thursday Friday Saturday Sunday".split(" ");
 const PATTERN_PLACEHOLDER = /\{pattern:([0-9a-f-]+)\}/g;
 
@@ -53,4 +55,8 @@ export function fillPatternNames(text: string, patternsById: Map<string, Pattern
     PATTERN_PLACEHOLDER,
     (_placeholder, patternId: string) => patternsById.get(patternId)?.name ?? "your own pattern",
   );
+}
+
+export function getFirstSentence(text: string): string {
+  return /^[^.\n]*\.?/.exec(text)?.[0] ?? text;
 }
