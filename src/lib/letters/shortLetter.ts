@@ -113,7 +113,7 @@ function getFeelingSentences(facts: WeekFacts): Variants {
     `You felt softer ${share}, and I purred about it.`,
     `You came away softer ${share}.`,
     `You felt softer ${share}, and I take only a little of the credit.`,
-    `The word was softer ${share}, and it always makes my ears go up.`,
+    `You left feeling softer ${share}, which made my ears go up.`,
   ];
 }
 
