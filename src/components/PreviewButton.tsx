@@ -13,13 +13,23 @@ import { useIsScreenFocused } from "./artwork/useIsScreenFocused";
 import { IconButton } from "./IconButton";
 
 const SOUND_LABELS = { ...CALL_SOUND_LABELS, ...AMBIENT_SOUND_LABELS };
+const PLAYING_COLORS = { color: "onPrimary", background: "primary" } as const;
+const IDLE_COLORS = { color: "onPrimaryContainer", background: "primaryContainer" } as const;
+const QUIET_COLORS = { color: "onSurfaceVariant" } as const;
+
+interface PreviewButtonProps {
+  sound: PreviewSound;
+  /** Draws no circle until the sound plays, for a button inside a chip. */
+  isQuiet?: boolean;
+}
 
 /** Plays `sound` until it ends, another sound starts, or the screen is left. */
-export function PreviewButton({ sound }: { sound: PreviewSound }): ReactNode {
+export function PreviewButton({ sound, isQuiet = false }: PreviewButtonProps): ReactNode {
   const dispatch = useAppDispatch();
   const { audio } = useServices();
   const isScreenFocused = useIsScreenFocused();
   const [isPlaying, setIsPlaying] = useState(false);
+  const idleColors = isQuiet ? QUIET_COLORS : IDLE_COLORS;
 
   useEffect(() => {
     if (!isPlaying || !isScreenFocused) return;
@@ -37,8 +47,7 @@ export function PreviewButton({ sound }: { sound: PreviewSound }): ReactNode {
     <IconButton
       label={`${isPlaying ? "Stop" : "Play"} ${SOUND_LABELS[sound].toLowerCase()}`}
       icon={isPlaying ? stopIcon : playIcon}
-      color={isPlaying ? "onPrimary" : "onPrimaryContainer"}
-      background={isPlaying ? "primary" : "primaryContainer"}
+      {...(isPlaying ? PLAYING_COLORS : idleColors)}
       onPress={() => setIsPlaying(!isPlaying)}
     />
   );

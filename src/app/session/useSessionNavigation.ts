@@ -2,7 +2,8 @@ import { type NavigationContainerRef, StackActions } from "@react-navigation/nat
 import { useEffect } from "react";
 
 import type { RootStackParamList } from "@/src/app/navigation/routes";
-import { useAppSelector } from "@/src/hooks/store";
+import { useAppDispatch, useAppSelector } from "@/src/hooks/store";
+import { leaveSession } from "@/src/store/session/finishSession";
 
 type Navigation = NavigationContainerRef<RootStackParamList>;
 
@@ -10,12 +11,19 @@ function getRouteNames(navigation: Navigation): string[] {
   return navigation.getRootState()?.routes.map((route) => route.name) ?? [];
 }
 
+function isSessionRouteOpen(navigation: Navigation): boolean {
+  return getRouteNames(navigation).includes("Session");
+}
+
 function openSessionRoute(navigation: Navigation): void {
-  const routeNames = getRouteNames(navigation);
-  if (routeNames.includes("Session")) navigation.dispatch(StackActions.popTo("Session"));
-  // Wind down's set-up is done with, so leaving the session returns to the screen before it.
-  else if (routeNames.at(-1) === "WindDown") navigation.dispatch(StackActions.replace("Session"));
-  else navigation.navigate("Session");
+  if (isSessionRouteOpen(navigation)) {
+    navigation.dispatch(StackActions.popTo("Session"));
+  } else if (getRouteNames(navigation).at(-1) === "WindDown") {
+    // Leaving the session skips Wind down's set-up.
+    navigation.dispatch(StackActions.replace("Session"));
+  } else {
+    navigation.navigate("Session");
+  }
 }
 
 function closeSessionRoute(navigation: Navigation): void {
@@ -24,13 +32,19 @@ function closeSessionRoute(navigation: Navigation): void {
   if (index > 0) navigation.dispatch(StackActions.pop(routeNames.length - index));
 }
 
-/** Keeps the `Session` route on the stack for as long as the store has a session to show. */
+/** Keeps the `Session` route on the stack for exactly as long as the store has a session. */
 export function useSessionNavigation(navigation: Navigation | null): void {
+  const dispatch = useAppDispatch();
   const sessionId = useAppSelector((state) => state.activeSession?.id);
 
   useEffect(() => {
     if (!navigation) return;
-    if (sessionId) openSessionRoute(navigation);
-    else closeSessionRoute(navigation);
-  }, [navigation, sessionId]);
+    if (!sessionId) return closeSessionRoute(navigation);
+
+    openSessionRoute(navigation);
+    // Android's back button removes the route without the store.
+    return navigation.addListener("state", () => {
+      if (!isSessionRouteOpen(navigation)) dispatch(leaveSession());
+    });
+  }, [dispatch, navigation, sessionId]);
 }

@@ -1,4 +1,6 @@
+import { MAX_WIND_DOWN_MINUTES, MIN_WIND_DOWN_MINUTES } from "@/src/constants/limits";
 import type { PreviewSound } from "@/src/services/audioService";
+import { preferencesChanged } from "@/src/store/slices/preferencesSlice";
 import { toastShown } from "@/src/store/slices/toastSlice";
 import type { AppThunk } from "@/src/store/types";
 
@@ -9,6 +11,14 @@ export function toggleSessionPause(): AppThunk {
     const session = selectActiveSession(getState());
     if (session?.isPaused) audio.resumeTrack();
     else if (session) audio.pauseTrack();
+  };
+}
+
+/** Stores the whole number of minutes in range that is nearest to `minutes`. */
+export function setWindDownMinutes(minutes: number): AppThunk {
+  return (dispatch) => {
+    const atLeastMinimum = Math.max(Math.round(minutes), MIN_WIND_DOWN_MINUTES);
+    dispatch(preferencesChanged({ windDownMin: Math.min(atLeastMinimum, MAX_WIND_DOWN_MINUTES) }));
   };
 }
 

@@ -1,3 +1,4 @@
+import { BUILT_IN_PATTERNS } from "@/src/constants/patterns";
 import type { ActiveSession } from "@/src/lib/breathing/activeSession";
 import {
   createThreeBreathPlan,
@@ -19,11 +20,14 @@ export function selectSessionEndTime(state: RootState): number | null {
   return session && !session.isPaused ? session.expectedEndAt : null;
 }
 
-export function selectThreeBreathPlan(
-  state: RootState,
-  durations: PhaseDurations = selectPattern(state),
-): SessionPlan {
+export function selectThreeBreathPlan(state: RootState, durations: PhaseDurations): SessionPlan {
   return createThreeBreathPlan(durations, state.cat?.purrAfterBreath ?? false);
+}
+
+/** The plans that one tap can start, with the user's own pattern first. */
+export function selectThreeBreathPlans(state: RootState): SessionPlan[] {
+  const patternIds = [selectPattern(state).id, ...BUILT_IN_PATTERNS.map(({ id }) => id)];
+  return [...new Set(patternIds)].map((id) => selectThreeBreathPlan(state, selectPattern(state, id)));
 }
 
 export function selectWindDownPlan(state: RootState): SessionPlan {

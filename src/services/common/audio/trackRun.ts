@@ -44,7 +44,7 @@ export function startTrackRun(options: TrackRunOptions): TrackRun {
     const progress = playback?.getProgress() ?? { position, isAdvancing: false };
     const hasSound = playback?.hasSound ?? true;
     // A player that has failed can report 0.
-    position = Math.max(position, progress.position);
+    position = progress.position || position;
     if (progress.isAdvancing) clearTimeout(startTimer);
 
     if (position >= getTrackSeconds(request.plan)) {

@@ -1,0 +1,69 @@
+import { type ReactNode, useEffect, useRef } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import Animated, { css } from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { useAppDispatch } from "@/src/hooks/store";
+import { useServices } from "@/src/hooks/useServices";
+import { toggleSessionPause } from "@/src/store/session/controls";
+import { leaveSession } from "@/src/store/session/finishSession";
+import { GAP, SCREEN_PADDING } from "@/src/ui/styles/layout";
+
+interface KeyEvent {
+  key: string;
+  repeat: boolean;
+  preventDefault(): void;
+}
+
+interface SessionOverlayProps {
+  /** A new value takes the keyboard focus back, which a removed control would otherwise drop. */
+  focusKey?: unknown;
+  /** Two children: the first stands at the top and the second at the bottom. */
+  children: ReactNode;
+}
+
+/** Fades in the text and controls over a scene, and handles Space and Escape on a desktop. */
+export function SessionOverlay({ focusKey, children }: SessionOverlayProps): ReactNode {
+  const dispatch = useAppDispatch();
+  const { device } = useServices();
+  const insets = useSafeAreaInsets();
+  const viewRef = useRef<View>(null);
+  const hasKeyboard = device.platform === "web";
+
+  useEffect(() => {
+    if (hasKeyboard) viewRef.current?.focus();
+  }, [focusKey, hasKeyboard]);
+
+  // A focused button consumes its own Space, so that key never arrives here.
+  function handleKeyDown(event: KeyEvent): void {
+    if (event.repeat || (event.key !== " " && event.key !== "Escape")) return;
+    event.preventDefault();
+    dispatch(event.key === " " ? toggleSessionPause() : leaveSession());
+  }
+
+  const keyboardProps = hasKeyboard && { tabIndex: -1 as const, onKeyDown: handleKeyDown };
+  const padding = {
+    paddingTop: insets.top + GAP,
+    paddingBottom: Math.max(insets.bottom + 4, SCREEN_PADDING),
+    paddingHorizontal: Math.max(insets.left, insets.right) + SCREEN_PADDING,
+  };
+
+  return (
+    <View ref={viewRef} style={[StyleSheet.absoluteFill, styles.focusTarget]} {...keyboardProps}>
+      <Animated.View style={animations.fadeIn}>
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={[styles.content, padding]}>
+          {children}
+        </ScrollView>
+      </Animated.View>
+    </View>
+  );
+}
+
+const animations = css.create({
+  fadeIn: { flex: 1, animationName: { from: { opacity: 0 } }, animationDuration: "700ms" },
+});
+
+const styles = StyleSheet.create({
+  focusTarget: { outlineStyle: "solid", outlineWidth: 0 },
+  content: { flexGrow: 1, alignItems: "center", justifyContent: "space-between", gap: GAP },
+});

@@ -1,0 +1,42 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { SessionOverlay } from "@/src/app/session/SessionOverlay";
+import { Touchable } from "@/src/components/Touchable";
+import { useAppDispatch, useAppSelector } from "@/src/hooks/store";
+import { selectCatName } from "@/src/store/selectors/common";
+import { leaveSession } from "@/src/store/session/finishSession";
+import { WIND_DOWN_COLORS } from "@/src/ui/styles/colors";
+import { GAP, RADIUS } from "@/src/ui/styles/layout";
+
+import { WindDownText } from "./WindDownText";
+
+export function GoodNightOverlay(): ReactNode {
+  const dispatch = useAppDispatch();
+  const catName = useAppSelector(selectCatName);
+
+  return (
+    <SessionOverlay>
+      <View style={styles.texts}>
+        <WindDownText role="heading" variant="phase">
+          Good night
+        </WindDownText>
+        <WindDownText>{`${catName} is fast asleep.`}</WindDownText>
+      </View>
+      <Touchable label="Done" onPress={() => dispatch(leaveSession())} style={styles.done}>
+        <WindDownText variant="bodyBold">Done</WindDownText>
+      </Touchable>
+    </SessionOverlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  texts: { marginTop: 40, gap: 2 },
+  done: {
+    justifyContent: "center",
+    marginBottom: GAP,
+    paddingHorizontal: 40,
+    borderRadius: RADIUS.pill,
+    backgroundColor: `${WIND_DOWN_COLORS.text}1F`,
+  },
+});
