@@ -33,7 +33,10 @@ export function PhaseLabel({ session, phaseName, position, color }: PhaseLabelPr
 
   return (
     // A browser has no announcement API. On Android, a live region would repeat the announcement.
-    <Animated.View aria-live={device.platform === "web" ? "assertive" : undefined} style={fadeStyle}>
+    <Animated.View
+      aria-live={device.platform === "web" ? "assertive" : undefined}
+      style={fadeStyle}
+    >
       <Text role="heading" variant="phase" isCentered style={{ color }}>
         {isPaused ? pausedLabel : PHASE_LABELS[phaseName]}
       </Text>

@@ -63,21 +63,21 @@ export function SessionControls({ session, color }: SessionControlsProps): React
           </Text>
         </View>
       )}
-    <View style={styles.row}>
-      <RoundControl
-        label={session.isPaused ? resumeLabel : "Pause"}
-        icon={session.isPaused ? playIcon : pauseIcon}
-        color={color}
-        isFilled={session.isPaused}
-        onPress={() => dispatch(toggleSessionPause())}
-      />
-      <RoundControl
-        label="End"
-        icon={closeIcon}
-        color={color}
-        onPress={() => dispatch(leaveSession())}
-      />
-    </View>
+      <View style={styles.row}>
+        <RoundControl
+          label={session.isPaused ? resumeLabel : "Pause"}
+          icon={session.isPaused ? playIcon : pauseIcon}
+          color={color}
+          isFilled={session.isPaused}
+          onPress={() => dispatch(toggleSessionPause())}
+        />
+        <RoundControl
+          label="End"
+          icon={closeIcon}
+          color={color}
+          onPress={() => dispatch(leaveSession())}
+        />
+      </View>
       {device.platform === "web" && isWide && (
         <Text variant="caption" style={{ color }}>
           Space pauses · Esc ends

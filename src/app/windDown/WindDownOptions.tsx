@@ -27,7 +27,9 @@ export function WindDownOptions(): ReactNode {
       <ListCard>
         <SwitchRow
           title={`${catName} purrs along`}
-          description={isPlus ? "And fades out for a minute after" : "With Plus, it fades out after"}
+          description={
+            isPlus ? "And fades out for a minute after" : "With Plus, it fades out after"
+          }
           isOn={hasPurr}
           onChange={(windDownPurr) => dispatch(preferencesChanged({ windDownPurr }))}
         />

@@ -40,7 +40,12 @@ export default function WindDownScreen(): ReactNode {
     <DarkTheme>
       <View style={[styles.screen, isWide && styles.row]}>
         <View style={[styles.close, { top: insets.top + 4, left: insets.left + SMALL_GAP }]}>
-          <IconButton label="Close" icon={closeIcon} background="backdrop" onPress={navigation.goBack} />
+          <IconButton
+            label="Close"
+            icon={closeIcon}
+            background="backdrop"
+            onPress={navigation.goBack}
+          />
         </View>
         {isWide ? (
           <>

@@ -31,7 +31,7 @@ export function finishSession(position: number): AppThunk<Session | null> {
     if (record?.completed) dispatch(statisticsEventOccurred(COMPLETION_EVENTS[record.kind]));
     // A suspended app learns of the end only when it returns.
     const completedAt = record?.completed ? Math.min(now, session.expectedEndAt) : null;
-    dispatch(sessionEnded({ completedAt }));
+    dispatch(sessionEnded({ position, completedAt }));
     void dispatch(flushStorage());
     return record;
   };

@@ -27,7 +27,9 @@ export function selectThreeBreathPlan(state: RootState, durations: PhaseDuration
 /** The plans that one tap can start, with the user's own pattern first. */
 export function selectThreeBreathPlans(state: RootState): SessionPlan[] {
   const patternIds = [selectPattern(state).id, ...BUILT_IN_PATTERNS.map(({ id }) => id)];
-  return [...new Set(patternIds)].map((id) => selectThreeBreathPlan(state, selectPattern(state, id)));
+  return [...new Set(patternIds)].map((id) =>
+    selectThreeBreathPlan(state, selectPattern(state, id)),
+  );
 }
 
 export function selectWindDownPlan(state: RootState): SessionPlan {

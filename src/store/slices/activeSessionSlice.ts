@@ -18,8 +18,10 @@ export const activeSessionSlice = createSlice({
       state && { ...state, ...action.payload },
     sessionSoundFailed: (state) => state && { ...state, hasSound: false },
     /** The breaths are over. With `completedAt`, the session stays on screen until it is dismissed. */
-    sessionEnded: (state, { payload }: PayloadAction<{ completedAt: number | null }>) =>
-      state && payload.completedAt !== null ? { ...state, ...payload, isPaused: false } : null,
+    sessionEnded: (
+      state,
+      { payload }: PayloadAction<Pick<ActiveSession, "position" | "completedAt">>,
+    ) => (state && payload.completedAt !== null ? { ...state, ...payload, isPaused: false } : null),
     sessionDismissed: () => null,
   },
 });

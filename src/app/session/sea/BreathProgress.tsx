@@ -2,7 +2,11 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, { clamp, type SharedValue, useAnimatedStyle } from "react-native-reanimated";
 
-import { getCycleSeconds, LEAD_IN_SECONDS, type SessionPlan } from "@/src/lib/breathing/sessionPlan";
+import {
+  getCycleSeconds,
+  LEAD_IN_SECONDS,
+  type SessionPlan,
+} from "@/src/lib/breathing/sessionPlan";
 import { DARK_COLORS } from "@/src/ui/styles/colors";
 import { RADIUS } from "@/src/ui/styles/layout";
 

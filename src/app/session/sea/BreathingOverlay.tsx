@@ -31,22 +31,20 @@ export function BreathingOverlay({ session, phase, position }: BreathingOverlayP
 
   return (
     <SessionOverlay>
-<SkyText clearHeight={226} header={<BreathProgress plan={plan} position={position} />}>
-            <PhaseLabel
-              session={session}
-              phaseName={phase.name}
-              position={position}
-              color={DARK_COLORS.onSurface}
-            />
-            <Text isCentered>
-              {`${title} · breath ${breathNumber} of ${plan.breathCount}`}
-            </Text>
-            {quickPreset && (
-              <Text variant="small" color="onPrimaryContainer" isCentered>
-                {QUICK_PRESETS[quickPreset].guidance}
-              </Text>
-            )}
-          </SkyText>
+      <SkyText clearHeight={226} header={<BreathProgress plan={plan} position={position} />}>
+        <PhaseLabel
+          session={session}
+          phaseName={phase.name}
+          position={position}
+          color={DARK_COLORS.onSurface}
+        />
+        <Text isCentered>{`${title} · breath ${breathNumber} of ${plan.breathCount}`}</Text>
+        {quickPreset && (
+          <Text variant="small" color="onPrimaryContainer" isCentered>
+            {QUICK_PRESETS[quickPreset].guidance}
+          </Text>
+        )}
+      </SkyText>
       <SessionControls session={session} color={DARK_COLORS.onSurface} />
     </SessionOverlay>
   );

@@ -11,7 +11,7 @@ import Animated, {
 } from "react-native-reanimated";
 
 import { Cat } from "@/src/components/artwork/Cat";
-import type { CatEyes } from "@/src/components/artwork/catImages";
+import type { CatEyes } from "@/src/components/artwork/StillCat";
 import { useAppSelector } from "@/src/hooks/store";
 import { selectAppearance } from "@/src/store/selectors/effectiveSettings";
 import { DARK_COLORS, WIND_DOWN_COLORS } from "@/src/ui/styles/colors";
@@ -37,7 +37,12 @@ interface SeaSceneProps {
 }
 
 /** The cat afloat before the moon. All of its motion runs on the UI thread. */
-export function SeaScene({ layout, breathLevel, eyes, isRaised = false }: SeaSceneProps): ReactNode {
+export function SeaScene({
+  layout,
+  breathLevel,
+  eyes,
+  isRaised = false,
+}: SeaSceneProps): ReactNode {
   const { breed, cushion } = useAppSelector(selectAppearance);
   const isMotionReduced = useReducedMotion();
   const { scale, top } = layout;

@@ -34,7 +34,13 @@ export function SkyText({ clearHeight, header, children }: SkyTextProps): ReactN
 }
 
 const styles = StyleSheet.create({
-  sky: { alignSelf: "stretch", alignItems: "center", justifyContent: "space-between", gap: GAP, marginTop: GAP },
+  sky: {
+    alignSelf: "stretch",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: GAP,
+    marginTop: GAP,
+  },
   texts: { gap: 2 },
   backing: { padding: GAP, borderRadius: RADIUS.card, backgroundColor: DARK_COLORS.backdrop },
 });

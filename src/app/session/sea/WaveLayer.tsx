@@ -1,7 +1,7 @@
 import { type ReactNode, useMemo } from "react";
 import { Image, type ImageRequireSource, StyleSheet, View } from "react-native";
 import Animated, {
-  type CSSAnimationProperties,
+  css,
   type SharedValue,
   useAnimatedStyle,
   useReducedMotion,
@@ -41,17 +41,20 @@ export function WaveLayer({ wave, layout, tideLevel }: WaveLayerProps): ReactNod
   const tideStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: -lift * tideLevel.get() }],
   }));
-  const driftAnimation = useMemo<CSSAnimationProperties>(
-    () => ({
-      animationName: {
-        from: { transform: [{ translateX: 0 }] },
-        to: { transform: [{ translateX: -width }] },
-      },
-      animationDuration: wave.driftSeconds * SECOND_MS,
-      animationDirection: wave.driftDirection,
-      animationTimingFunction: "linear",
-      animationIterationCount: "infinite",
-    }),
+  const driftAnimation = useMemo(
+    () =>
+      css.create({
+        drift: {
+          animationName: {
+            from: { transform: [{ translateX: 0 }] },
+            to: { transform: [{ translateX: -width }] },
+          },
+          animationDuration: wave.driftSeconds * SECOND_MS,
+          animationDirection: wave.driftDirection,
+          animationTimingFunction: "linear",
+          animationIterationCount: "infinite",
+        },
+      }).drift,
     [wave, width],
   );
 
@@ -72,7 +75,9 @@ export function WaveLayer({ wave, layout, tideLevel }: WaveLayerProps): ReactNod
           />
         ))}
       </Animated.View>
-      <View style={[styles.water, { height: layout.height / 2, backgroundColor: wave.waterColor }]} />
+      <View
+        style={[styles.water, { height: layout.height / 2, backgroundColor: wave.waterColor }]}
+      />
     </Animated.View>
   );
 }

@@ -50,7 +50,11 @@ export function WindDownOverlay(props: WindDownOverlayProps): ReactNode {
               {areVisible ? (
                 <SessionControls session={session} color={WIND_DOWN_COLORS.text} />
               ) : (
-                <Touchable label="Ends by itself. Tap for controls." onPress={show} style={styles.hint}>
+                <Touchable
+                  label="Ends by itself. Tap for controls."
+                  onPress={show}
+                  style={styles.hint}
+                >
                   <WindDownText variant="small">Ends by itself. Tap for controls.</WindDownText>
                 </Touchable>
               )}
