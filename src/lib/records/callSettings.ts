@@ -6,7 +6,7 @@ import { MINUTES_PER_DAY } from "@/src/constants/time";
 
 import { createIntegerSchema } from "./fields";
 
-const minuteOfDaySchema = createIntegerSchema(0, MINUTES_PER_DAY - 1);
+export const minuteOfDaySchema = createIntegerSchema(0, MINUTES_PER_DAY - 1);
 
 export const callSettingsSchema = v.object({
   startMinute: minuteOfDaySchema,
@@ -21,11 +21,17 @@ export const callSettingsSchema = v.object({
 
 export type CallSettings = v.InferOutput<typeof callSettingsSchema>;
 
-export const DEFAULT_CALL_SETTINGS: CallSettings = {
+export type Schedule = Pick<CallSettings, "startMinute" | "endMinute" | "perDay" | "weekdays">;
+
+export const DEFAULT_SCHEDULE: Schedule = {
   startMinute: 9 * 60,
   endMinute: 18 * 60,
   perDay: 4,
   weekdays: [1, 2, 3, 4, 5],
+};
+
+export const DEFAULT_CALL_SETTINGS: CallSettings = {
+  ...DEFAULT_SCHEDULE,
   sound: "sleepyPurr",
   adaptive: false,
 };

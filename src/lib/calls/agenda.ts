@@ -1,0 +1,48 @@
+import type { Call, CallState } from "@/src/lib/records/call";
+
+import { getCallState } from "./callState";
+import { getCallDayRange, isInRange } from "./callWindow";
+import { getSlots, type SlotRules } from "./slots";
+
+/** Why the remaining slots of a day have no calls. */
+export type Suspension = "paused" | "off";
+
+export type AgendaStatus = CallState | Suspension | "earlier";
+
+/** A call, or a slot without one. */
+export interface AgendaEntry {
+  /** The call's id, or a key for the slot. */
+  id: string;
+  time: number;
+  status: AgendaStatus;
+  usualAnswerMinute: number | null;
+}
+
+interface AgendaRequest {
+  calls: readonly Call[];
+  rules: SlotRules;
+  day: number;
+  suspension: Suspension | null;
+  now: number;
+}
+
+/** Returns what the user sees for `day`, in ascending order. */
+export function getAgenda({ calls, rules, day, suspension, now }: AgendaRequest): AgendaEntry[] {
+  const dayRange = getCallDayRange(rules.schedule, day);
+  const dayCalls = calls.filter((call) => isInRange(call.scheduledAt, dayRange));
+  const entries = dayCalls.map(
+    (call): AgendaEntry => ({
+      id: call.id,
+      time: call.scheduledAt,
+      status: getCallState(call, now),
+      usualAnswerMinute: call.usualAnswerMinute,
+    }),
+  );
+
+  for (const { part, time } of getSlots(rules, day)) {
+    const hasCall = dayCalls.some(({ baseTime }) => baseTime !== null && isInRange(baseTime, part));
+    const status = time <= now ? "earlier" : suspension;
+    if (!hasCall && status) entries.push({ id: `${time}`, time, status, usualAnswerMinute: null });
+  }
+  return entries.sort((left, right) => left.time - right.time);
+}

@@ -1,0 +1,26 @@
+import { HOUR_MS, MINUTE_MS } from "@/src/constants/time";
+import type { Call, CallState } from "@/src/lib/records/call";
+
+export const ANSWER_TIMEOUT_MS = HOUR_MS;
+export const SNOOZE_MS = 10 * MINUTE_MS;
+
+/** Counts from the real delivery where it is known, because an inexact alarm can be late. */
+function hasTimedOut(call: Call, now: number): boolean {
+  return now >= (call.deliveredAt ?? call.scheduledAt) + ANSWER_TIMEOUT_MS;
+}
+
+/** Derives "delivered" and "missed" from `now`, because no timer runs while the app is closed. */
+export function getCallState(call: Call, now: number): CallState {
+  if (call.state !== "scheduled" && call.state !== "delivered") return call.state;
+  if (hasTimedOut(call, now)) return "missed";
+  return now >= call.scheduledAt ? "delivered" : call.state;
+}
+
+export function isUpcoming(call: Call, now: number): boolean {
+  return getCallState(call, now) === "scheduled";
+}
+
+/** Returns whether an answer or a snooze at `now` changes the state of `call`. */
+export function isAnswerable(call: Call, now: number): boolean {
+  return ["scheduled", "delivered", "held"].includes(call.state) && !hasTimedOut(call, now);
+}
