@@ -11,9 +11,11 @@ function hasTimedOut(call: Call, now: number): boolean {
 
 /** Derives "delivered" and "missed" from `now`, because no timer runs while the app is closed. */
 export function getCallState(call: Call, now: number): CallState {
-  if (call.state !== "scheduled" && call.state !== "delivered") return call.state;
-  if (hasTimedOut(call, now)) return "missed";
-  return now >= call.scheduledAt ? "delivered" : call.state;
+  if (call.state === "answered" || call.state === "snoozed") return call.state;
+  // Also true for a call that seemed past while the device's clock was wrong.
+  if (now < call.scheduledAt) return "scheduled";
+  if (call.state === "missed" || call.state === "held") return call.state;
+  return hasTimedOut(call, now) ? "missed" : "delivered";
 }
 
 export function isUpcoming(call: Call, now: number): boolean {

@@ -43,11 +43,11 @@ function getSlotCall(slot: Slot, plannedCall: Call | undefined, request: PlanReq
   // A call still comes if adaptive timing has moved its slot into the past.
   if (scheduledAt < request.now + SCHEDULING_MARGIN_MS) return plannedCall ?? null;
 
+  const fields = { scheduledAt, baseTime, usualAnswerMinute };
+  if (plannedCall?.state !== "scheduled") return createCall({ id: request.createId(), ...fields });
   const isUnchanged =
-    plannedCall?.scheduledAt === scheduledAt && plannedCall.usualAnswerMinute === usualAnswerMinute;
-  if (isUnchanged) return plannedCall;
-  const id = plannedCall?.id ?? request.createId();
-  return createCall({ id, scheduledAt, baseTime, usualAnswerMinute });
+    plannedCall.scheduledAt === scheduledAt && plannedCall.usualAnswerMinute === usualAnswerMinute;
+  return isUnchanged ? plannedCall : { ...plannedCall, ...fields };
 }
 
 /** Returns `count` upcoming calls. It terminates because a valid schedule has a call each week. */

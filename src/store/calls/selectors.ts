@@ -1,16 +1,22 @@
 import { createSelector } from "@reduxjs/toolkit";
 
+import { MINUTE_MS } from "@/src/constants/time";
 import { getRecentAnswerMinutes } from "@/src/lib/calls/adaptiveTiming";
 import { getAgenda } from "@/src/lib/calls/agenda";
 import { getCallState, isUpcoming } from "@/src/lib/calls/callState";
 import { getCallDay } from "@/src/lib/calls/callWindow";
+import type { NotificationOptions } from "@/src/lib/calls/notifications";
 import type { SlotRules } from "@/src/lib/calls/slots";
 import { hasSameItems } from "@/src/lib/hasSameItems";
 import { getDateKey } from "@/src/lib/localTime";
 import type { Call } from "@/src/lib/records/call";
-import { selectNow } from "@/src/store/selectors/common";
+import { selectCatName, selectNow } from "@/src/store/selectors/common";
 import { selectCallSettings } from "@/src/store/selectors/effectiveSettings";
+import { selectSessionEndTime } from "@/src/store/session/selectors";
 import type { RootState } from "@/src/store/types";
+
+/** Covers a late start of the track and the purr that fades out after Wind down. */
+const SESSION_MARGIN_MS = 2 * MINUTE_MS;
 
 function selectCalls(state: RootState): Call[] {
   return state.calls.items;
@@ -75,3 +81,13 @@ export const selectToday = createSelector(
     };
   },
 );
+
+export function selectNotificationOptions(state: RootState): NotificationOptions {
+  const sessionEndTime = selectSessionEndTime(state);
+  return {
+    catName: selectCatName(state),
+    sound: state.callSettings.sound,
+    timeZone: state.environment.timeZone,
+    silentUntil: sessionEndTime === null ? 0 : sessionEndTime + SESSION_MARGIN_MS,
+  };
+}
