@@ -24,5 +24,7 @@ async function routeClick(click) {
 
 self.addEventListener("notificationclick", (event) => {
   event.notification.close();
-  event.waitUntil(routeClick({ call: event.notification.tag, response: event.action || "answered" }));
+  event.waitUntil(
+    routeClick({ call: event.notification.tag, response: event.action || "answered" }),
+  );
 });

@@ -26,7 +26,11 @@ interface Marker {
   border: ColorName;
 }
 
-const ACTIVE: Marker = { iconColor: "onPrimary", background: "primary", border: "primaryContainer" };
+const ACTIVE: Marker = {
+  iconColor: "onPrimary",
+  background: "primary",
+  border: "primaryContainer",
+};
 const QUIET: Marker = {
   iconColor: "onSurfaceVariant",
   background: "surfaceVariant",

@@ -30,14 +30,12 @@ interface AgendaRequest {
 export function getAgenda({ calls, rules, day, suspension, now }: AgendaRequest): AgendaEntry[] {
   const dayRange = getCallDayRange(rules.schedule, day);
   const dayCalls = calls.filter((call) => isInRange(call.scheduledAt, dayRange));
-  const entries = dayCalls.map(
-    (call): AgendaEntry => ({
-      id: call.id,
-      time: call.scheduledAt,
-      status: getCallState(call, now),
-      usualAnswerMinute: call.usualAnswerMinute,
-    }),
-  );
+  const entries = dayCalls.map((call): AgendaEntry => ({
+    id: call.id,
+    time: call.scheduledAt,
+    status: getCallState(call, now),
+    usualAnswerMinute: call.usualAnswerMinute,
+  }));
 
   for (const { part, time } of getSlots(rules, day)) {
     const hasCall = dayCalls.some(({ baseTime }) => baseTime !== null && isInRange(baseTime, part));

@@ -49,15 +49,13 @@ function getIosSound(sound: CallSound, usesSystemSound: boolean): { sound?: stri
   return { sound: usesSystemSound ? "default" : `${CALL_SOUND_FILE_NAMES[sound]}.wav` };
 }
 
-export const CHANNELS = CALL_SOUNDS.map(
-  (sound): AndroidChannel => ({
-    id: getChannelId(sound),
-    name: `Calls: ${CALL_SOUND_LABELS[sound]}`,
-    importance: AndroidImportance.HIGH,
-    vibration: sound !== "silent",
-    ...getAndroidSound(sound),
-  }),
-);
+export const CHANNELS = CALL_SOUNDS.map((sound): AndroidChannel => ({
+  id: getChannelId(sound),
+  name: `Calls: ${CALL_SOUND_LABELS[sound]}`,
+  importance: AndroidImportance.HIGH,
+  vibration: sound !== "silent",
+  ...getAndroidSound(sound),
+}));
 
 export function createNotifeeNotification(
   { id, title, body, sound, isCall, fingerprint }: CallNotification,

@@ -5,7 +5,7 @@ import { ANSWER_LABEL, type CallNotification, SNOOZE_LABEL } from "@/src/lib/cal
 import { idSchema } from "@/src/lib/records/fields";
 import type { PushListener } from "@/src/services/pushService";
 
-const ICON_URL = "/icons/icon-192.png";
+const ICON_URL = "/icon-192.png";
 
 const ACTIONS = [
   { action: "answered", title: ANSWER_LABEL },

@@ -28,7 +28,9 @@ export function createPushService(): PushService {
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function display(notification: CallNotification): Promise<void> {
-    return showNotification(notification, () => listener({ type: "answered", id: notification.id }));
+    return showNotification(notification, () =>
+      listener({ type: "answered", id: notification.id }),
+    );
   }
 
   function restartTimer(): void {

@@ -44,7 +44,9 @@ async function applyNotifications(
 
   // Removals come first and the earliest call next, in case of the limit or the end of the process.
   const requests = [
-    ...[...pending.keys()].filter((id) => !expectedIds.has(id)).map((id) => () => push.unschedule(id)),
+    ...[...pending.keys()]
+      .filter((id) => !expectedIds.has(id))
+      .map((id) => () => push.unschedule(id)),
     ...expected.filter((item) => !isCurrent(item)).map((item) => () => push.schedule(item)),
   ];
   let hasSucceeded = true;
