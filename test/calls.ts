@@ -2,6 +2,7 @@ import { lightFormat } from "date-fns/lightFormat";
 
 import { createFakePush } from "@/dev/fakePush";
 import { selectToday } from "@/src/store/calls/selectors";
+import type { StoredState } from "@/src/store/persistence/storedState";
 
 import { createTestStore, flushPromises, type TestServices } from "./createTestStore";
 import { createFakeClock } from "./fakes/fakeClock";
@@ -38,13 +39,15 @@ export async function fireNextCall(app: TestApp) {
   return id;
 }
 
+export function launchAt(time: string, state?: StoredState) {
+  return createTestStore({ state, services: { clock: createFakeClock(new Date(time).getTime()) } });
+}
+
 /** Launches a new process at `time`. It shares only storage and notifications with `app`. */
 export async function relaunch(app: TestApp, time: string, services: Partial<TestServices> = {}) {
-  const clock = createFakeClock(new Date(time).getTime());
+  // The clock starts at 0, because `schedule` would refuse the triggers that are overdue at `time`.
+  const clock = createFakeClock(0);
   const push = createFakePush(clock);
-  app.services.clock.setTime(time, { areTimersFrozen: true });
-  // A device that was off keeps its overdue triggers, which `schedule` would refuse.
-  clock.setTime(0, { areTimersFrozen: true });
   for (const notification of app.services.push.getScheduled()) await push.schedule(notification);
   clock.setTime(time, { areTimersFrozen: true });
   return createTestStore({ services: { clock, push, storage: app.services.storage, ...services } });

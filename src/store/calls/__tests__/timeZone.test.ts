@@ -1,0 +1,70 @@
+import { getMinuteOfDay } from "@/src/lib/calls/callWindow";
+import { leaveSession } from "@/src/store/session/finishSession";
+import { fireNextCall, relaunch } from "@/test/calls";
+import { createTestStore, flushPromises } from "@/test/createTestStore";
+import { setTimeZone } from "@/test/timeZone";
+
+it("moves each pending call into the hours of a new zone", async () => {
+  const app = await createTestStore();
+  setTimeZone("America/New_York");
+
+  const { services } = await relaunch(app, "2027-01-11T08:00-05:00");
+
+  const minutes = services.push.getScheduled().map(({ time }) => getMinuteOfDay(time));
+  expect(minutes).toHaveLength(62);
+  expect(minutes.filter((minute) => minute < 9 * 60 || minute >= 18 * 60)).toEqual([]);
+});
+
+describe("a runtime whose time zone is stale", () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  async function returnAfterTravel() {
+    const app = await createTestStore();
+    const id = await fireNextCall(app);
+    jest.spyOn(app.services.clock, "isTimeZoneStale").mockReturnValue(true);
+    const reloadTimeZone = jest.spyOn(app.services.clock, "reloadTimeZone");
+    app.services.lifecycle.setForeground(true);
+    await flushPromises();
+    return { ...app, id, reloadTimeZone };
+  }
+
+  it("reloads after it returns to the foreground", async () => {
+    const { reloadTimeZone } = await returnAfterTravel();
+
+    await jest.advanceTimersByTimeAsync(2000);
+
+    expect(reloadTimeZone).toHaveBeenCalledTimes(1);
+  });
+
+  it("does not reload during the session of a tap that arrives a second late", async () => {
+    const { services, id, reloadTimeZone } = await returnAfterTravel();
+    await jest.advanceTimersByTimeAsync(1000);
+
+    await services.push.tap(id);
+    await jest.advanceTimersByTimeAsync(5000);
+
+    expect(reloadTimeZone).not.toHaveBeenCalled();
+  });
+
+  it("reloads once that session is left", async () => {
+    const { store, services, id, reloadTimeZone } = await returnAfterTravel();
+    await services.push.tap(id);
+    await jest.advanceTimersByTimeAsync(5000);
+
+    store.dispatch(leaveSession());
+    await jest.advanceTimersByTimeAsync(2000);
+
+    expect(reloadTimeZone).toHaveBeenCalledTimes(1);
+  });
+
+  it("does not reload while state cannot be stored", async () => {
+    const { services, id, reloadTimeZone } = await returnAfterTravel();
+    jest.spyOn(services.storage, "writeEntries").mockRejectedValue(new Error("Storage is full"));
+
+    await services.push.snooze(id);
+    await jest.advanceTimersByTimeAsync(2000);
+
+    expect(reloadTimeZone).not.toHaveBeenCalled();
+  });
+});
