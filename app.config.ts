@@ -24,6 +24,7 @@ export default {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     appleTeamId: process.env.APPLE_TEAM_ID,
+    appStoreUrl: process.env.APP_STORE_URL,
     buildNumber: "1",
     supportsTablet: true,
     requireFullScreen: false,
@@ -41,6 +42,7 @@ export default {
   },
   android: {
     package: APPLICATION_ID,
+    playStoreUrl: process.env.PLAY_STORE_URL,
     versionCode: 1,
     // Automatic backup would upload the history, which stays on the device unless sync is on.
     allowBackup: false,

@@ -1,6 +1,7 @@
 import { AndroidConfig, type ConfigPlugin, withGradleProperties } from "expo/config-plugins";
 
-const DATABASE_SIZE_MB = 100;
+/** The largest backup that the app accepts takes about 115 MB once imported. */
+const DATABASE_SIZE_MB = 250;
 
 /** Raises Android's default limit of 6 MB, which a long history exceeds. */
 const withAsyncStorageSize: ConfigPlugin = (config) =>

@@ -92,7 +92,7 @@ export function createAndroidChecks(projectDirectory: string): Checks {
       );
     },
     "Gradle has the storage size and Health Connect's minimum SDK": () => {
-      assertFileContains(gradleProperties, "AsyncStorage_db_size_in_MB=100", "minSdkVersion=26");
+      assertFileContains(gradleProperties, "AsyncStorage_db_size_in_MB=250", "minSdkVersion=26");
     },
     "Gradle's extra Maven repository contains Notifee's core library": () => {
       const [url = ""] = findCaptures(gradleProperties, /extraMavenRepos=\[\{"url":"([^"]+)"/g);
