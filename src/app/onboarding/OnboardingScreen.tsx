@@ -1,5 +1,37 @@
-import type { ReactNode } from "react";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { type ReactNode, useEffect } from "react";
+import { FormProvider, useForm } from "react-hook-form";
 
+import { useAppSelector } from "@/src/hooks/store";
+import { DEFAULT_SCHEDULE } from "@/src/lib/records/callSettings";
+
+import { HoursStep } from "./HoursStep";
+import { NameStep } from "./NameStep";
+import { PermissionStep } from "./PermissionStep";
+import type { OnboardingValues, StepParamList } from "./steps";
+
+const Stack = createNativeStackNavigator<StepParamList>();
+
+/** The form is above the stack of steps, so going back by any means keeps its values. */
 export function OnboardingScreen(): ReactNode {
-  return null;
+  const form = useForm<OnboardingValues>({
+    defaultValues: { catName: "", schedule: DEFAULT_SCHEDULE },
+  });
+  const { setValue } = form;
+  // Before onboarding is complete, the store has a cat only if a linked device supplied it.
+  const linkedCatName = useAppSelector((state) => state.cat?.name);
+
+  useEffect(() => {
+    if (linkedCatName !== undefined) setValue("catName", linkedCatName, { shouldValidate: true });
+  }, [linkedCatName, setValue]);
+
+  return (
+    <FormProvider {...form}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Name" component={NameStep} />
+        <Stack.Screen name="Hours" component={HoursStep} />
+        <Stack.Screen name="Permission" component={PermissionStep} />
+      </Stack.Navigator>
+    </FormProvider>
+  );
 }

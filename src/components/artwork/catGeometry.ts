@@ -7,6 +7,7 @@ export interface Frame {
 
 /** All layers share this canvas. Every value in this file is in its pixels. */
 export const CAT_CANVAS = { width: 1200, height: 900 };
+export const CAT_ASPECT_RATIO = CAT_CANVAS.width / CAT_CANVAS.height;
 
 /** The rectangle of the canvas that each trimmed image covers. */
 export const LAYER_FRAMES = {

@@ -1,4 +1,4 @@
-import { CAT_CANVAS, type Frame } from "./catGeometry";
+import { CAT_ASPECT_RATIO, type Frame } from "./catGeometry";
 
 // In pixels of the room image.
 const IMAGE_WIDTH = 1600;
@@ -10,8 +10,6 @@ const CAT_BOTTOM_MARGIN = 103;
 
 /** In points. A sheet may cover this much of the room's bottom edge without touching the cushion. */
 const SHEET_CLEARANCE = 32;
-
-const CAT_ASPECT_RATIO = CAT_CANVAS.width / CAT_CANVAS.height;
 
 export interface Size {
   width: number;

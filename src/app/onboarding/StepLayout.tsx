@@ -1,0 +1,154 @@
+import { type ReactNode, useRef } from "react";
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { Room } from "@/src/components/artwork/Room";
+import { RoomSheet } from "@/src/components/artwork/RoomSheet";
+import type { CatEyes } from "@/src/components/artwork/StillCat";
+import { Text } from "@/src/components/Text";
+import { useColors } from "@/src/hooks/useColors";
+import { useIsWideLayout } from "@/src/hooks/useIsWideLayout";
+import { useRoomProps } from "@/src/hooks/useRoomProps";
+import { DARK_COLORS, LIGHT_COLORS } from "@/src/ui/styles/colors";
+import { GAP, RADIUS, SCREEN_PADDING } from "@/src/ui/styles/layout";
+
+import { FlexibleCat } from "./FlexibleCat";
+import { StepHeader } from "./StepHeader";
+import type { StepName } from "./steps";
+import { useIsKeyboardVisible } from "./useIsKeyboardVisible";
+
+/** Below this window height at font scale 1, only `primaryAction` stays in the footer. */
+const SHORT_WINDOW_HEIGHT = 520;
+
+interface StepLayoutProps {
+  step: StepName;
+  eyes: CatEyes;
+  /** Always visible, also above the keyboard. */
+  primaryAction: ReactNode;
+  secondaryAction?: ReactNode;
+  footnote?: string;
+  children: ReactNode;
+}
+
+export function StepLayout({
+  step,
+  eyes,
+  primaryAction,
+  secondaryAction,
+  footnote,
+  children,
+}: StepLayoutProps): ReactNode {
+  const colors = useColors();
+  const roomProps = useRoomProps();
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  const { width, height, fontScale } = useWindowDimensions();
+  const isSideBySide = useIsWideLayout() && width > height;
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const isShort = height / fontScale < SHORT_WINDOW_HEIGHT;
+
+  // The text field and its error are the end of the content.
+  function revealTextField(): void {
+    if (isKeyboardVisible) scrollViewRef.current?.scrollToEnd();
+  }
+  const scrollProps = {
+    ref: scrollViewRef,
+    onLayout: revealTextField,
+    onContentSizeChange: revealTextField,
+  };
+
+  const secondaryContent = !isKeyboardVisible && footnote !== undefined && (
+    <View style={styles.secondary}>
+      {secondaryAction}
+      <Text variant="small" color="onSurfaceVariant" isCentered>
+        {footnote}
+      </Text>
+    </View>
+  );
+  const content = (
+    <View style={[styles.column, styles.content]}>
+      {children}
+      {isShort && secondaryContent}
+    </View>
+  );
+  const footer = (
+    <View
+      style={[styles.column, { paddingBottom: isKeyboardVisible ? GAP : Math.max(bottom, 16) }]}
+    >
+      {primaryAction}
+      {!isShort && secondaryContent}
+    </View>
+  );
+  const insetStyle = { paddingTop: top, paddingLeft: left, paddingRight: right };
+
+  if (isSideBySide) {
+    return (
+      <KeyboardAvoidingView behavior="padding" style={[styles.fill, styles.row, insetStyle]}>
+        <Room {...roomProps} eyes={eyes} style={styles.sideRoom} />
+        <View style={styles.sidePanel}>
+          <View style={styles.sideHeader}>
+            <StepHeader step={step} colors={colors} />
+          </View>
+          <ScrollView
+            {...scrollProps}
+            keyboardShouldPersistTaps="handled"
+            style={styles.sideScrollView}
+          >
+            {content}
+          </ScrollView>
+          {footer}
+        </View>
+      </KeyboardAvoidingView>
+    );
+  }
+
+  if (step === "Name") {
+    return (
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        <RoomSheet
+          {...roomProps}
+          {...scrollProps}
+          eyes={eyes}
+          minSceneHeight={150}
+          header={
+            <StepHeader step={step} colors={roomProps.isNight ? DARK_COLORS : LIGHT_COLORS} />
+          }
+        >
+          <View style={styles.sheet}>{content}</View>
+        </RoomSheet>
+        {footer}
+      </KeyboardAvoidingView>
+    );
+  }
+
+  return (
+    <View style={[styles.fill, insetStyle]}>
+      <StepHeader step={step} colors={colors} />
+      <ScrollView contentContainerStyle={styles.centered}>
+        <FlexibleCat eyes={eyes} />
+        {content}
+      </ScrollView>
+      {footer}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  row: { flexDirection: "row" },
+  centered: { flexGrow: 1, justifyContent: "center" },
+  column: { width: "100%", maxWidth: 480, alignSelf: "center", paddingHorizontal: SCREEN_PADDING },
+  content: { gap: GAP, paddingTop: GAP, paddingBottom: 16 },
+  secondary: { paddingTop: 4 },
+  sheet: { paddingTop: GAP },
+  sideRoom: { flex: 5, margin: 24, marginRight: 0, borderRadius: RADIUS.sheet },
+  sidePanel: { flex: 4, minWidth: 420, justifyContent: "center" },
+  sideHeader: { width: "100%", maxWidth: 480, alignSelf: "center" },
+  sideScrollView: { flexGrow: 0 },
+});
