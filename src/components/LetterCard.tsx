@@ -47,7 +47,8 @@ export function LetterCard({ route = "Letter" }: LetterCardProps): ReactNode {
       style={[styles.card, { backgroundColor }]}
     >
       <Icon icon={emailOutlineIcon} size={26} color="onTertiaryContainer" />
-      <View style={styles.texts}>
+<View style={styles.content}>
+<View style={styles.texts}>
         <Text variant="bodyBold" color="onTertiaryContainer">
           {title}
         </Text>
@@ -56,6 +57,7 @@ export function LetterCard({ route = "Letter" }: LetterCardProps): ReactNode {
         </Text>
       </View>
       {isUnread && <Badge label="New" tone="secondary" />}
+      </View>
       <Icon icon={chevronRightIcon} size={22} color="onTertiaryContainer" />
     </Touchable>
   );
@@ -69,5 +71,6 @@ const styles = StyleSheet.create({
     padding: CARD_PADDING,
     borderRadius: RADIUS.card,
   },
-  texts: { flex: 1, gap: 1 },
+  content: { flex: 1, flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 4 },
+  texts: { flexGrow: 1, flexShrink: 1, gap: 1 },
 });

@@ -21,7 +21,7 @@ export function AllWeeksPreview({ currentWeek }: { currentWeek: number }): React
   return (
     <PlusPreview
       title="All weeks"
-      description="Week by week, your calmest hours and best pattern, with Plus"
+      description="Your trend, calmest hours and best pattern, with Plus"
       icon={chartLineIcon}
       actionLabel="Get all weeks"
     >

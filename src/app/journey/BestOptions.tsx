@@ -21,7 +21,7 @@ import { GAP } from "@/src/ui/styles/layout";
 
 import { usePatternNames } from "./usePatternNames";
 
-const MIN_CARD_WIDTH = 160;
+const MIN_CARD_WIDTH = 165;
 
 interface BestOptionCardProps<Key> {
   icon: IconSource;
@@ -52,7 +52,7 @@ function BestOptionCard<Key>(props: BestOptionCardProps<Key>): ReactNode {
       </Text>
       {runnerUp && (
         <Text variant="caption" color="onSurfaceVariant" style={styles.runnerUp}>
-          Then {getName(runnerUp.key)}, {formatSofterCount(runnerUp.counts)}
+          {`Then ${getName(runnerUp.key)}\n${formatSofterCount(runnerUp.counts)} softer`}
         </Text>
       )}
     </Card>

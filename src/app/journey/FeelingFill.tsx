@@ -7,7 +7,7 @@ import type { FeelingValue } from "@/src/lib/records/feeling";
 
 const TILE_SIZE = 6;
 const DIAGONAL_STRIPES = "M-1 1L1 -1M-1 7L7 -1M5 7L7 5";
-const TINT_OPACITY = 0.22;
+const TINT_OPACITY = 0.3;
 
 interface FeelingFillProps {
   feeling: FeelingValue;

@@ -42,7 +42,7 @@ export function HourChart({ byHour }: { byHour: Map<number, FeelingCounts> }): R
   const hours = getChartHours([...byHour.keys()]);
   const maxCount = Math.max(MIN_SCALE_COUNT, ...Array.from(byHour.values(), countAnswers));
   const columnWidth = width / hours.length;
-  const labelWidth = characterWidth * (uses24HourClock ? 2.5 : 4.5);
+  const labelWidth = characterWidth * (uses24HourClock ? 2.8 : 4.5);
   const labelStep = Math.ceil(labelWidth / columnWidth);
   const doCountsFit = String(maxCount).length * characterWidth < columnWidth;
 

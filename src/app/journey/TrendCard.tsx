@@ -58,7 +58,7 @@ export function TrendCard({ points, currentWeek }: TrendCardProps): ReactNode {
         )}
         <Text variant="small" color="onSurfaceVariant" isCentered style={styles.range}>
           {first === last
-            ? `Week of ${lastDate}`
+            ? `Week of ${lastDate}. Each week adds a dot.`
             : `${formatWeek(first.weekNumber)} to ${lastDate}`}
         </Text>
         {pageCount > 1 && (

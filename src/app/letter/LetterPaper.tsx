@@ -34,8 +34,8 @@ export function LetterPaper({ weekStart, paragraphs }: LetterPaperProps): ReactN
           <Text variant="letter">Dear you,</Text>
         </View>
         <View style={[styles.stamp, { borderColor: colors.same }]}>
-          <View style={[styles.stampPicture, { backgroundColor: colors.secondaryContainer }]}>
-            <CatFace breed={breed} feeling="softer" size={50} />
+          <View style={[styles.stampPicture, { backgroundColor: colors.inverseSurface }]}>
+            <CatFace breed={breed} feeling="softer" size={54} />
           </View>
         </View>
       </View>
@@ -59,13 +59,13 @@ const styles = StyleSheet.create({
     gap: GAP,
     padding: 24,
     borderRadius: SMALL_GAP,
-    boxShadow: "0 8px 24px rgba(51, 40, 42, 0.14)",
+    boxShadow: "0 8px 24px rgba(23, 16, 20, 0.14)",
     transform: [{ rotate: "-0.6deg" }],
   },
   header: { flexDirection: "row", alignItems: "flex-start", gap: GAP },
   salutation: { flex: 1, gap: 32, paddingTop: SMALL_GAP },
   stamp: { padding: 4, borderWidth: 1.5, borderStyle: "dashed", transform: [{ rotate: "4deg" }] },
-  stampPicture: { padding: 3 },
+  stampPicture: { padding: 1 },
   signature: { flexDirection: "row", alignItems: "center", gap: SMALL_GAP, marginTop: 4 },
   name: { flexShrink: 1 },
 });

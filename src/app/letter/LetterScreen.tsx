@@ -1,6 +1,7 @@
 import { type RouteProp, useNavigation, useRoute } from "@react-navigation/native";
 import { type ReactNode, useEffect } from "react";
 import { StyleSheet, View } from "react-native";
+import { useTheme } from "react-native-paper";
 
 import type { RootStackParamList } from "@/src/app/navigation/routes";
 import { Cat } from "@/src/components/artwork/Cat";
@@ -23,6 +24,8 @@ export default function LetterScreen(): ReactNode {
   const letter = useAppSelector((state) => selectVisibleLetter(state, params?.weekStart));
   const { breed, cushion } = useAppSelector(selectAppearance);
   const isWide = useIsWideLayout();
+  // The paper must be lighter than what is behind it.
+  const background = useTheme().dark ? "background" : "surfaceVariant";
   const weekStart = letter?.weekStart;
 
   useEffect(() => {
@@ -30,7 +33,7 @@ export default function LetterScreen(): ReactNode {
   }, [dispatch, weekStart]);
 
   return (
-    <Screen onBack={navigation.goBack} background="surfaceVariant" hasColumns>
+    <Screen onBack={navigation.goBack} background={background} hasColumns>
       {letter ? (
         <View style={isWide ? styles.row : styles.stack}>
           <View style={isWide && styles.paperColumn}>

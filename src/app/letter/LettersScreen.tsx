@@ -36,7 +36,7 @@ export default function LettersScreen(): ReactNode {
         <ListRow
           key={weekStart}
           title={title}
-          badge={<PlusBadge />}
+          description="Kept for you, and readable with Plus" badge={<PlusBadge />}
           onPress={() => navigation.navigate("Paywall")}
         />
       );
