@@ -3,7 +3,7 @@ import * as v from "valibot";
 import { hasSameItems } from "@/src/lib/hasSameItems";
 import type { StorageEntry } from "@/src/services/storageService";
 
-import { splitHistory } from "./historyPages";
+import { getFirstChangedMonth, splitHistory } from "./historyPages";
 import {
   STORAGE_VERSION,
   STORED_SLICE_NAMES,
@@ -23,10 +23,14 @@ function serializeSlice(name: keyof StoredState, value: unknown): string {
 }
 
 function getHistoryChanges(previous: StoredState | null, next: StoredState): StorageChanges {
-  if (previous?.history === next.history) return { entries: [], removedKeys: [] };
+  const previousHistory = previous?.history ?? [];
+  const nextHistory = next.history ?? [];
+  const startTime =
+    previousHistory === nextHistory ? null : getFirstChangedMonth(previousHistory, nextHistory);
+  if (startTime === null) return { entries: [], removedKeys: [] };
 
-  const previousPages = splitHistory(previous?.history ?? []);
-  const nextPages = splitHistory(next.history ?? []);
+  const previousPages = splitHistory(previousHistory, startTime);
+  const nextPages = splitHistory(nextHistory, startTime);
   return {
     entries: [...nextPages]
       .filter(([key, page]) => !hasSameItems(previousPages.get(key) ?? [], page))
