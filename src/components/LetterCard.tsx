@@ -47,16 +47,16 @@ export function LetterCard({ route = "Letter" }: LetterCardProps): ReactNode {
       style={[styles.card, { backgroundColor }]}
     >
       <Icon icon={emailOutlineIcon} size={26} color="onTertiaryContainer" />
-<View style={styles.content}>
-<View style={styles.texts}>
-        <Text variant="bodyBold" color="onTertiaryContainer">
-          {title}
-        </Text>
-        <Text variant="small" color="onTertiaryContainer">
-          {description}
-        </Text>
-      </View>
-      {isUnread && <Badge label="New" tone="secondary" />}
+      <View style={styles.content}>
+        <View style={styles.texts}>
+          <Text variant="bodyBold" color="onTertiaryContainer">
+            {title}
+          </Text>
+          <Text variant="small" color="onTertiaryContainer">
+            {description}
+          </Text>
+        </View>
+        {isUnread && <Badge label="New" tone="secondary" />}
       </View>
       <Icon icon={chevronRightIcon} size={22} color="onTertiaryContainer" />
     </Touchable>

@@ -36,7 +36,8 @@ export default function LettersScreen(): ReactNode {
         <ListRow
           key={weekStart}
           title={title}
-          description="Kept for you, and readable with Plus" badge={<PlusBadge />}
+          description="Kept for you, and readable with Plus"
+          badge={<PlusBadge />}
           onPress={() => navigation.navigate("Paywall")}
         />
       );
