@@ -11,7 +11,8 @@ import {
 } from "./format";
 
 const FILE_START = `{"format":"${BACKUP_FORMAT}"`;
-const FILE_END = "]}";
+/** An edited file with a trailing comma is invalid but complete. */
+const FILE_END = /\],?\}$/;
 /** The number of characters at each end of a file that are compared with the two above. */
 const SAMPLE_LENGTH = 200;
 const WHITESPACE = /\s/g;
@@ -34,7 +35,7 @@ function getSyntaxErrorCause(json: string): BackupError["cause"] {
   const start = json.slice(0, SAMPLE_LENGTH).replace(WHITESPACE, "").slice(0, FILE_START.length);
   if (!FILE_START.startsWith(start)) return "notBackup";
   const end = json.slice(-SAMPLE_LENGTH).replace(WHITESPACE, "");
-  return end.endsWith(FILE_END) ? "damaged" : "truncated";
+  return FILE_END.test(end) ? "damaged" : "truncated";
 }
 
 function createDamageError({ path }: v.BaseIssue<unknown>): BackupError {

@@ -1,0 +1,58 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+
+import { createBackupText } from "@/test/backup";
+import { flushPromises, type TestStoreOptions } from "@/test/createTestStore";
+import { createFakeReview } from "@/test/fakes/fakeReview";
+import { createCat } from "@/test/fixtures";
+import { renderApp } from "@/test/renderApp";
+import { createOnboardedState } from "@/test/storedState";
+
+async function pressButton(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole("button", { name }));
+  await act(flushPromises);
+}
+
+async function renderHelp(options?: TestStoreOptions) {
+  const app = await renderApp(options);
+  fireEvent.press(await screen.findByRole("tab", { name: "Me" }));
+  await pressButton("Help & privacy");
+  await screen.findByText("Your data");
+  await act(flushPromises);
+  return app;
+}
+
+describe("Help & privacy", () => {
+  it("opens the store's review page", async () => {
+    const review = createFakeReview("https://store.example/review");
+    const { services } = await renderHelp({ services: { review } });
+
+    await pressButton("Rate the app");
+
+    expect(services.device.openedUrls).toEqual(["https://store.example/review"]);
+  });
+
+  it("has no rating row without a store page", async () => {
+    await renderHelp();
+
+    expect(screen.queryByText("Rate the app")).toBeNull();
+  });
+
+  it("preselects the local cat if it is older than the backup", async () => {
+    const state = createOnboardedState({ cat: createCat({ createdAt: 1 }) });
+    const { services } = await renderHelp({ state });
+    services.backupFile.setPickedFile(createBackupText());
+
+    await pressButton(/^Import a backup/);
+
+    expect(screen.getByRole("radio", { name: "Miso, On this device now" })).toBeChecked();
+  });
+
+  it("erases nothing if the confirmation is cancelled", async () => {
+    const { store } = await renderHelp();
+
+    await pressButton("Erase everything");
+    await pressButton("Cancel");
+
+    expect(store.getState().cat?.name).toBe("Miso");
+  });
+});
