@@ -50,7 +50,7 @@ export function pressButton(page: Page, name: string | RegExp) {
 }
 
 export function openTab(page: Page, name: "Home" | "Calls" | "Journey" | "Me") {
-  return page.getByRole("tab", { name }).click();
+  return page.getByRole("tab", { name, exact: true }).click();
 }
 
 /** Opens the dev panel, presses each named control, and leaves the panel closed. */
