@@ -1,0 +1,12 @@
+import { screen } from "@testing-library/react-native";
+
+import { openCalls, pressControl } from "@/test/openCalls";
+
+it("acceptance check 2: the soft purr's preview plays without changing the selection", async () => {
+  const { services } = await openCalls();
+
+  await pressControl("button", "Play soft purr");
+
+  expect(services.audio.playedPreviews).toEqual(["softPurr"]);
+  expect(screen.getByRole("radio", { name: "Sleepy purr" })).toBeChecked();
+});
