@@ -44,7 +44,10 @@ export function HourChart({ byHour }: { byHour: Map<number, FeelingCounts> }): R
   const columnWidth = width / hours.length;
   const labelWidth = characterWidth * (uses24HourClock ? 2.8 : 4.5);
   const labelStep = Math.ceil(labelWidth / columnWidth);
-  const doCountsFit = String(maxCount).length * characterWidth < columnWidth;
+  // Skipping the first columns keeps a wide label inside the card.
+  const firstLabelIndex = Math.floor((labelStep - 1) / 2);
+  const countWidth = String(maxCount).length * characterWidth;
+  const busiestHour = [...byHour].find(([, counts]) => countAnswers(counts) === maxCount)?.[0];
 
   function renderBar(hour: number): ReactNode {
     const counts = byHour.get(hour);
@@ -58,7 +61,11 @@ export function HourChart({ byHour }: { byHour: Map<number, FeelingCounts> }): R
         label={`From ${formatMinuteOfDay(hour * 60)}: ${formatFeelingCounts(counts)}`}
         style={styles.item}
       >
-        {doCountsFit && <Text variant="captionBold">{answerCount}</Text>}
+        {(countWidth < columnWidth || hour === busiestHour) && (
+          <Text variant="captionBold" isCentered style={{ width: countWidth + characterWidth }}>
+            {answerCount}
+          </Text>
+        )}
         <FeelingBar counts={counts} style={[styles.bar, { height }]} />
       </ChartItem>
     );
@@ -80,7 +87,9 @@ export function HourChart({ byHour }: { byHour: Map<number, FeelingCounts> }): R
               isCentered
               style={[styles.axisLabel, { width: labelWidth }]}
             >
-              {index % labelStep === 0 ? formatAxisHour(hour, uses24HourClock) : "\u00A0"}
+              {index % labelStep === firstLabelIndex
+                ? formatAxisHour(hour, uses24HourClock)
+                : "\u00A0"}
             </Text>
           </View>
         ))}
