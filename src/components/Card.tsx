@@ -1,5 +1,6 @@
 import { Children, Fragment, isValidElement, type ReactNode } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
+import { Divider } from "react-native-paper";
 
 import { useColors } from "@/src/hooks/useColors";
 import type { ColorName } from "@/src/ui/styles/colors";
@@ -22,14 +23,11 @@ export function Card({ background = "surface", style, ...props }: CardProps): Re
 
 /** A card of rows, with a divider between each two children. */
 export function ListCard({ children, style, ...props }: ViewProps): ReactNode {
-  const colors = useColors();
   return (
     <Card style={[styles.list, style]} {...props}>
       {Children.toArray(children).map((child, index) => (
         <Fragment key={isValidElement(child) ? child.key : index}>
-          {index > 0 && (
-            <View style={[styles.divider, { backgroundColor: colors.outlineVariant }]} />
-          )}
+          {index > 0 && <Divider bold />}
           {child}
         </Fragment>
       ))}
@@ -40,5 +38,4 @@ export function ListCard({ children, style, ...props }: ViewProps): ReactNode {
 const styles = StyleSheet.create({
   card: { padding: CARD_PADDING, borderRadius: RADIUS.card, borderWidth: 1 },
   list: { paddingVertical: 2 },
-  divider: { height: 1 },
 });

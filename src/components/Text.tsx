@@ -1,14 +1,18 @@
 import type { ReactNode } from "react";
-import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
+import type { TextProps as NativeTextProps } from "react-native";
+import { customText } from "react-native-paper";
 
 import { useColors } from "@/src/hooks/useColors";
 import type { ColorName } from "@/src/ui/styles/colors";
-import { TYPE_STYLES, type TypeVariant } from "@/src/ui/styles/typography";
+import type { TypeVariant } from "@/src/ui/styles/typography";
+
+const PaperText = customText<TypeVariant>();
 
 interface TextProps extends NativeTextProps {
   variant?: TypeVariant;
   color?: ColorName;
   isCentered?: boolean;
+  children: ReactNode;
 }
 
 /** At twice their size, single words in these variants would be wider than a phone. */
@@ -23,14 +27,10 @@ export function Text({
 }: TextProps): ReactNode {
   const colors = useColors();
   return (
-    <NativeText
+    <PaperText
+      variant={variant}
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
-      style={[
-        TYPE_STYLES[variant],
-        { color: colors[color] },
-        isCentered && { textAlign: "center" },
-        style,
-      ]}
+      style={[{ color: colors[color] }, isCentered && { textAlign: "center" }, style]}
       {...props}
     />
   );
