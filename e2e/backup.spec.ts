@@ -45,3 +45,14 @@ test("erasing leads to onboarding, also after a reload", async ({ page }) => {
 
   await expect(page.getByRole("textbox")).toHaveValue("");
 });
+
+test("pressing Enter twice on Erase everything erases nothing", async ({ page }) => {
+  await openApp(page, { entry: "desktop" });
+  await openHelp(page);
+
+  await page.getByRole("button", { name: "Erase everything" }).press("Enter");
+  await expect(page.getByRole("dialog").locator(":focus")).toBeVisible();
+  await page.keyboard.press("Enter");
+
+  await expect(page.getByText("Erase everything?")).toBeVisible();
+});

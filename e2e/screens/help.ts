@@ -5,6 +5,7 @@ import { openHelp, pickBackupFile } from "@/e2e/support/help";
 import { openApp, pressButton } from "@/e2e/support/openApp";
 import type { ScreenStates } from "@/e2e/support/screenStates";
 import { serializeBackup } from "@/src/lib/backup/serializeBackup";
+import { createLinkedState } from "@/test/backup";
 import { createCat } from "@/test/fixtures";
 
 const EXPORTED_AT = Date.parse("2027-01-04T12:00:00Z");
@@ -24,10 +25,6 @@ async function launchHelp(page: Page) {
 }
 
 export default {
-  async questions(page) {
-    await launchHelp(page);
-    await page.getByRole("heading", { name: "Your data" }).waitFor();
-  },
   async answer(page) {
     await launchHelp(page);
     await pressButton(page, "Why aren't calls arriving?");
@@ -43,7 +40,8 @@ export default {
     await page.getByText("Nothing was imported").waitFor();
   },
   async erase(page) {
-    await launchHelp(page);
+    await openApp(page, { state: createLinkedState() });
+    await openHelp(page);
     await pressButton(page, "Erase everything");
     await page.getByText("Erase everything?").waitFor();
   },

@@ -25,7 +25,7 @@ export const PRIVACY_SECTIONS: PrivacySection[] = [
     icon: phoneIcon,
     title: "On this device",
     paragraphs: [
-      "Purrtide keeps your cat, sessions, feelings, patterns, letters, calls and settings here. Your call times and call settings are never sent to us.",
+      "Purrtide keeps your cat, sessions, feelings, patterns, letters, calls and settings here. Your call schedule and call settings are never sent to us.",
       "On an iPhone, iPad or Mac, the device's own backup can include this data. In a browser, clearing this site's data erases it.",
     ],
   },
@@ -35,7 +35,7 @@ export const PRIVACY_SECTIONS: PrivacySection[] = [
     badge: "Starts off",
     paragraphs: [
       "Sync copies your cat, feelings, patterns, letters and sessions to our server. A session includes when it began, its time zone offset, its length and pattern, and what started it, such as a call or the widget.",
-      "For each linked device, the server keeps a random ID, whether it's a phone, tablet or desktop, and when it was linked and last synced. The copy is not end-to-end encrypted, so the server can read it.",
+      "For each linked device, the server keeps a random ID, whether it's a phone, tablet or computer, and when it was linked and last synced. The copy is not end-to-end encrypted, so the server can read it.",
       "Turning sync off keeps the copy. Deleting it under Cloud sync, or unlinking the last device, removes it. Only the random IDs, device kinds and dates can remain, so that unlinked devices stay out.",
     ],
   },

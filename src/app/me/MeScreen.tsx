@@ -63,5 +63,5 @@ export default function MeScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   room: { width: "100%", aspectRatio: 1, borderRadius: RADIUS.sheet, overflow: "hidden" },
-  footer: { gap: SMALL_GAP, paddingHorizontal: CARD_PADDING },
+  footer: { alignSelf: "center", maxWidth: 360, gap: SMALL_GAP, paddingHorizontal: CARD_PADDING },
 });

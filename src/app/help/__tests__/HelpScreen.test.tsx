@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
-import { createBackupText } from "@/test/backup";
+import { createBackupText, createLinkedState } from "@/test/backup";
 import { flushPromises, type TestStoreOptions } from "@/test/createTestStore";
 import { createFakeReview } from "@/test/fakes/fakeReview";
 import { createCat } from "@/test/fixtures";
@@ -45,6 +45,14 @@ describe("Help & privacy", () => {
     await pressButton(/^Import a backup/);
 
     expect(screen.getByRole("radio", { name: "Miso, On this device now" })).toBeChecked();
+  });
+
+  it("says what erasing does to the cloud copy, also while sync is off", async () => {
+    await renderHelp({ state: createLinkedState() });
+
+    await pressButton("Erase everything");
+
+    expect(screen.getByText(/the cloud copy is deleted too/)).toBeOnTheScreen();
   });
 
   it("erases nothing if the confirmation is cancelled", async () => {

@@ -15,7 +15,7 @@ import { selectIsPlus } from "@/src/store/selectors/effectiveSettings";
 import { selectMembership } from "@/src/store/sync/selectors";
 
 const CLOUD_COPY_MESSAGE =
-  "This device is unlinked. If no other device is linked, the cloud copy is deleted too; otherwise it stays for them. If you're offline, it stays either way.";
+  "This device is unlinked. If no other device is linked, the cloud copy is deleted too; otherwise it stays for them. If you're offline now, it isn't deleted.";
 
 export function EraseRow(): ReactNode {
   const dispatch = useAppDispatch();
@@ -26,7 +26,7 @@ export function EraseRow(): ReactNode {
   const [isConfirming, setIsConfirming] = useState(false);
 
   const remarks = [
-    !hasCloudCopy && "This device has no cloud copy, so export a backup first to keep anything.",
+    !hasCloudCopy && "There is no cloud copy, so export a backup first if you may want them back.",
     healthStoreName && `Minutes saved to ${healthStoreName} stay there.`,
     isPlus && "You keep Plus, and a subscription isn't cancelled.",
   ].filter(Boolean);

@@ -40,7 +40,7 @@ export function ImportDialog({ backup, onClose }: ImportDialogProps): ReactNode 
   return (
     <Dialog
       title="Import this backup?"
-      message={`It was made on ${formatDateWithYear(backup.exportedAt)} and holds ${formatCount(sessions.length, "session")}. Your history, calls and settings here all stay.`}
+      message={`It was made on ${formatDateWithYear(backup.exportedAt)} and holds ${formatCount(sessions.length, "session")}. Importing adds to your history and leaves your settings as they are.`}
       confirm={{ label: "Import", onPress: confirmImport, isBusy }}
       onDismiss={() => !isBusy && onClose()}
     >

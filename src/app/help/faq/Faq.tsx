@@ -1,12 +1,12 @@
 import { type ReactNode, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 
 import { ListCard } from "@/src/components/Card";
 import { Text } from "@/src/components/Text";
 import { Touchable } from "@/src/components/Touchable";
 import { useColors } from "@/src/hooks/useColors";
 import { useServices } from "@/src/hooks/useServices";
-import { RADIUS } from "@/src/ui/styles/layout";
+import { RADIUS, SCREEN_PADDING } from "@/src/ui/styles/layout";
 
 import { FaqItem } from "./FaqItem";
 import { FAQ_TOPICS, type FaqTopic, getFaqEntries } from "./topics";
@@ -18,7 +18,7 @@ export function Faq(): ReactNode {
 
   return (
     <>
-      <View role="radiogroup" aria-label="Topic" style={styles.topics}>
+      <ScrollView horizontal showsHorizontalScrollIndicator={false} role="radiogroup" aria-label="Topic" style={styles.scroller} contentContainerStyle={styles.topics}>
         {FAQ_TOPICS.map((topic) => {
           const isSelected = topic === selectedTopic;
           const backgroundColor = isSelected ? colors.primary : colors.surfaceVariant;
@@ -39,7 +39,7 @@ export function Faq(): ReactNode {
             </Touchable>
           );
         })}
-      </View>
+      </ScrollView>
       <ListCard>
         {getFaqEntries(selectedTopic, device).map((entry) => (
           <FaqItem key={entry.question} entry={entry} />
@@ -50,7 +50,9 @@ export function Faq(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  topics: { flexDirection: "row", flexWrap: "wrap", columnGap: 6, marginVertical: -4 },
+  // Chips that do not fit scroll to the edge of the screen.
+  scroller: { flexGrow: 0, marginHorizontal: -SCREEN_PADDING, marginVertical: -8 },
+  topics: { flexGrow: 1, gap: 6, paddingHorizontal: SCREEN_PADDING, paddingVertical: 4 },
   topic: { flexGrow: 1, justifyContent: "center", borderRadius: RADIUS.pill },
-  chip: { paddingHorizontal: 10, paddingVertical: 9, borderRadius: RADIUS.pill },
+  chip: { paddingHorizontal: 8, paddingVertical: 9, borderRadius: RADIUS.pill },
 });
