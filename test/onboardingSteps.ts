@@ -3,8 +3,11 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { flushPromises } from "./createTestStore";
 
 export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole("button", { name }));
-  await act(flushPromises);
+  const button = await screen.findByRole("button", { name });
+  await act(async () => {
+    fireEvent.press(button);
+    await flushPromises();
+  });
 }
 
 /** Completes the first step of onboarding. */

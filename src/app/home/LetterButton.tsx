@@ -21,7 +21,10 @@ export function LetterButton(): ReactNode {
     <Touchable
       label={`${isUnread ? "New letter" : "Letter"} from ${catName}`}
       onPress={() => navigation.navigate("Letter")}
-      style={[styles.button, { backgroundColor: colors.surface }]}
+      style={[
+        styles.button,
+        { backgroundColor: colors.surface, borderColor: colors.outlineVariant },
+      ]}
     >
       <Icon icon={emailIcon} size={22} />
       {isUnread && (
@@ -34,11 +37,16 @@ export function LetterButton(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  button: { alignItems: "center", justifyContent: "center", borderRadius: RADIUS.pill },
+  button: {
+    alignItems: "center",
+    justifyContent: "center",
+    borderWidth: 1,
+    borderRadius: RADIUS.pill,
+  },
   dot: {
     position: "absolute",
-    top: 0,
-    right: 0,
+    top: -2,
+    right: -2,
     width: 15,
     height: 15,
     borderWidth: 2,

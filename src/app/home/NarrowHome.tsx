@@ -52,6 +52,7 @@ const styles = StyleSheet.create({
     gap: GAP,
     paddingHorizontal: SCREEN_PADDING,
     paddingTop: GAP,
+    paddingBottom: 4,
   },
   stack: { gap: SMALL_GAP },
   actions: { paddingHorizontal: SCREEN_PADDING, paddingTop: 16, paddingBottom: GAP },

@@ -9,6 +9,7 @@ import { useRoomProps } from "@/src/hooks/useRoomProps";
 /** Below this width the cat is not drawn, and the step's content keeps the space. */
 const MIN_CAT_WIDTH = 72;
 const MAX_WIDTH_RATIO = 0.8;
+const MAX_CAT_WIDTH = 420;
 
 /** The cat, as large as the height that the step's content leaves free. */
 export function FlexibleCat({ eyes }: { eyes: CatEyes }): ReactNode {
@@ -19,7 +20,9 @@ export function FlexibleCat({ eyes }: { eyes: CatEyes }): ReactNode {
     <View
       style={styles.area}
       onLayout={({ nativeEvent: { layout } }) =>
-        setCatWidth(Math.min(layout.width * MAX_WIDTH_RATIO, layout.height * CAT_ASPECT_RATIO))
+        setCatWidth(
+          Math.min(MAX_CAT_WIDTH, layout.width * MAX_WIDTH_RATIO, layout.height * CAT_ASPECT_RATIO),
+        )
       }
     >
       {catWidth >= MIN_CAT_WIDTH && (
@@ -32,6 +35,6 @@ export function FlexibleCat({ eyes }: { eyes: CatEyes }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  area: { flexGrow: 1, maxHeight: 340 },
+  area: { flexGrow: 1, maxHeight: 360 },
   cat: { position: "absolute", inset: 0, alignItems: "center", justifyContent: "center" },
 });

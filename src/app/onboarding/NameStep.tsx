@@ -6,6 +6,7 @@ import { Keyboard } from "react-native";
 import { Button } from "@/src/components/Button";
 import { NameField } from "@/src/components/NameField";
 import { useAppSelector } from "@/src/hooks/store";
+import { useServices } from "@/src/hooks/useServices";
 
 import { StepLayout } from "./StepLayout";
 import type { OnboardingValues, StepProps } from "./steps";
@@ -13,6 +14,7 @@ import { StepTitle } from "./StepTitle";
 
 export function NameStep({ navigation }: StepProps): ReactNode {
   const rootNavigation = useNavigation();
+  const { api } = useServices();
   const { control, handleSubmit } = useFormContext<OnboardingValues>();
   const hasLinkedCat = useAppSelector((state) => state.cat !== null);
   const wasSkipped = useRef(false);
@@ -37,6 +39,7 @@ export function NameStep({ navigation }: StepProps): ReactNode {
       eyes="open"
       primaryAction={<Button label="Continue" onPress={submitName} />}
       secondaryAction={
+        api.isConfigured &&
         !hasLinkedCat && (
           <Button
             label="I already have a cat"

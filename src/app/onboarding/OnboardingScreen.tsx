@@ -9,6 +9,7 @@ import { HoursStep } from "./HoursStep";
 import { NameStep } from "./NameStep";
 import { PermissionStep } from "./PermissionStep";
 import type { OnboardingValues, StepParamList } from "./steps";
+import { useStepMetrics } from "./useStepMetrics";
 
 const Stack = createNativeStackNavigator<StepParamList>();
 
@@ -17,6 +18,7 @@ export function OnboardingScreen(): ReactNode {
   const form = useForm<OnboardingValues>({
     defaultValues: { catName: "", schedule: DEFAULT_SCHEDULE },
   });
+  const { isSideBySide } = useStepMetrics();
   const { setValue } = form;
   // Before onboarding is complete, the store has a cat only if a linked device supplied it.
   const linkedCatName = useAppSelector((state) => state.cat?.name);
@@ -27,7 +29,9 @@ export function OnboardingScreen(): ReactNode {
 
   return (
     <FormProvider {...form}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, animation: isSideBySide ? "fade" : "default" }}
+      >
         <Stack.Screen name="Name" component={NameStep} />
         <Stack.Screen name="Hours" component={HoursStep} />
         <Stack.Screen name="Permission" component={PermissionStep} />

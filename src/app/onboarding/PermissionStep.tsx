@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from "react";
 import { useFormContext } from "react-hook-form";
+import { View } from "react-native";
 
 import { Button } from "@/src/components/Button";
 import { PreviewButton } from "@/src/components/PreviewButton";
@@ -15,11 +16,13 @@ import { StepLayout } from "./StepLayout";
 import type { OnboardingValues } from "./steps";
 import { StepTitle } from "./StepTitle";
 import { useCatName } from "./useCatName";
+import { useStepMetrics } from "./useStepMetrics";
 
 export function PermissionStep(): ReactNode {
   const dispatch = useAppDispatch();
   const { device } = useServices();
   const { getValues } = useFormContext<OnboardingValues>();
+  const { isCompact } = useStepMetrics();
   const catName = useCatName();
   const isAnalyticsOn = useAppSelector((state) => state.preferences.analytics);
   const [isRequesting, setIsRequesting] = useState(false);
@@ -49,18 +52,20 @@ export function PermissionStep(): ReactNode {
       secondaryAction={<Button label="Not now" variant="text" onPress={finishOnboarding} />}
       footnote="Not a medical device. Stop if you feel unwell."
     >
-      <SampleCall catName={catName} />
+      {!isCompact && <SampleCall catName={catName} />}
       <StepTitle
         title="A purr, not a ping"
         description={`Allow notifications so that ${catName} can call. ${detail}`}
       />
-      <PreviewButton sound="sleepyPurr" label="Hear the sleepy purr" />
-      <SwitchRow
-        title="Anonymous statistics"
-        description="Counts only, never names or feelings."
-        isOn={isAnalyticsOn}
-        onChange={(analytics) => dispatch(preferencesChanged({ analytics }))}
-      />
+      <View>
+        <PreviewButton sound="sleepyPurr" label="Hear the sleepy purr" />
+        <SwitchRow
+          title="Anonymous statistics"
+          description="Counts only, never names or feelings."
+          isOn={isAnalyticsOn}
+          onChange={(analytics) => dispatch(preferencesChanged({ analytics }))}
+        />
+      </View>
     </StepLayout>
   );
 }

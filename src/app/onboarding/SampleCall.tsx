@@ -9,7 +9,7 @@ import { GAP } from "@/src/ui/styles/layout";
 
 const MESSAGE = "Prrr. Three breaths with me?";
 
-/** A picture of a call's notification. Its actions are not controls, and its text does not scale. */
+/** A picture of a call's notification. Its actions are not controls. */
 export function SampleCall({ catName }: { catName: string }): ReactNode {
   return (
     <Card
@@ -21,21 +21,19 @@ export function SampleCall({ catName }: { catName: string }): ReactNode {
       <AppIcon size={42} />
       <View style={styles.texts}>
         <View style={styles.titleLine}>
-          <Text variant="smallBold" allowFontScaling={false} numberOfLines={1} style={styles.title}>
+          <Text variant="smallBold" numberOfLines={1} style={styles.title}>
             {catName}
           </Text>
-          <Text variant="caption" color="onSurfaceVariant" allowFontScaling={false}>
+          <Text variant="caption" color="onSurfaceVariant">
             now
           </Text>
         </View>
-        <Text variant="small" allowFontScaling={false}>
-          {MESSAGE}
-        </Text>
+        <Text variant="small">{MESSAGE}</Text>
         <View style={styles.actions}>
-          <Text variant="smallBold" color="primary" allowFontScaling={false}>
+          <Text variant="smallBold" color="primary">
             {ANSWER_LABEL}
           </Text>
-          <Text variant="smallBold" color="primary" allowFontScaling={false}>
+          <Text variant="smallBold" color="primary">
             {SNOOZE_LABEL}
           </Text>
         </View>

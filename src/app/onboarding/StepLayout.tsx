@@ -1,11 +1,5 @@
 import { type ReactNode, useRef } from "react";
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from "react-native";
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Room } from "@/src/components/artwork/Room";
@@ -13,7 +7,6 @@ import { RoomSheet } from "@/src/components/artwork/RoomSheet";
 import type { CatEyes } from "@/src/components/artwork/StillCat";
 import { Text } from "@/src/components/Text";
 import { useColors } from "@/src/hooks/useColors";
-import { useIsWideLayout } from "@/src/hooks/useIsWideLayout";
 import { useRoomProps } from "@/src/hooks/useRoomProps";
 import { DARK_COLORS, LIGHT_COLORS } from "@/src/ui/styles/colors";
 import { GAP, RADIUS, SCREEN_PADDING } from "@/src/ui/styles/layout";
@@ -22,9 +15,7 @@ import { FlexibleCat } from "./FlexibleCat";
 import { StepHeader } from "./StepHeader";
 import type { StepName } from "./steps";
 import { useIsKeyboardVisible } from "./useIsKeyboardVisible";
-
-/** Below this window height at font scale 1, only `primaryAction` stays in the footer. */
-const SHORT_WINDOW_HEIGHT = 520;
+import { useStepMetrics } from "./useStepMetrics";
 
 interface StepLayoutProps {
   step: StepName;
@@ -47,11 +38,9 @@ export function StepLayout({
   const colors = useColors();
   const roomProps = useRoomProps();
   const { top, right, bottom, left } = useSafeAreaInsets();
-  const { width, height, fontScale } = useWindowDimensions();
-  const isSideBySide = useIsWideLayout() && width > height;
+  const { isSideBySide, isCompact, isShort, isTall } = useStepMetrics();
   const isKeyboardVisible = useIsKeyboardVisible();
   const scrollViewRef = useRef<ScrollView>(null);
-  const isShort = height / fontScale < SHORT_WINDOW_HEIGHT;
 
   // The text field and its error are the end of the content.
   function revealTextField(): void {
@@ -66,7 +55,7 @@ export function StepLayout({
   const secondaryContent = !isKeyboardVisible && footnote !== undefined && (
     <View style={styles.secondary}>
       {secondaryAction}
-      <Text variant="small" color="onSurfaceVariant" isCentered>
+      <Text variant={isCompact ? "caption" : "small"} color="onSurfaceVariant" isCentered>
         {footnote}
       </Text>
     </View>
@@ -77,10 +66,9 @@ export function StepLayout({
       {isShort && secondaryContent}
     </View>
   );
+  const footerPadding = isKeyboardVisible ? GAP : Math.max(bottom, isTall ? 28 : GAP);
   const footer = (
-    <View
-      style={[styles.column, { paddingBottom: isKeyboardVisible ? GAP : Math.max(bottom, 16) }]}
-    >
+    <View style={[styles.column, styles.footer, { paddingBottom: footerPadding }]}>
       {primaryAction}
       {!isShort && secondaryContent}
     </View>
@@ -120,7 +108,9 @@ export function StepLayout({
             <StepHeader step={step} colors={roomProps.isNight ? DARK_COLORS : LIGHT_COLORS} />
           }
         >
-          <View style={styles.sheet}>{content}</View>
+          <View style={isTall && !isKeyboardVisible ? styles.tallSheet : styles.sheet}>
+            {content}
+          </View>
         </RoomSheet>
         {footer}
       </KeyboardAvoidingView>
@@ -144,9 +134,11 @@ const styles = StyleSheet.create({
   row: { flexDirection: "row" },
   centered: { flexGrow: 1, justifyContent: "center" },
   column: { width: "100%", maxWidth: 480, alignSelf: "center", paddingHorizontal: SCREEN_PADDING },
-  content: { gap: GAP, paddingTop: GAP, paddingBottom: 16 },
+  content: { gap: GAP, paddingTop: GAP, paddingBottom: 8 },
+  footer: { paddingTop: 8 },
   secondary: { paddingTop: 4 },
-  sheet: { paddingTop: GAP },
+  sheet: { paddingTop: 8 },
+  tallSheet: { paddingTop: 16, paddingBottom: 32 },
   sideRoom: { flex: 5, margin: 24, marginRight: 0, borderRadius: RADIUS.sheet },
   sidePanel: { flex: 4, minWidth: 420, justifyContent: "center" },
   sideHeader: { width: "100%", maxWidth: 480, alignSelf: "center" },
