@@ -22,7 +22,8 @@ function callStore<Result>(
   request: () => Promise<Result>,
   timeoutMs: number,
 ): AppThunk<Promise<Result | null>> {
-  return async () => {
+  return async (_dispatch, _getState, { services: { network } }) => {
+    if (!(await network.isOnline())) return null;
     try {
       return await withTimeout(request(), timeoutMs);
     } catch {
@@ -36,6 +37,7 @@ export function refreshEntitlement(): AppThunk<Promise<void>> {
   // Queries run one at a time, so that an earlier answer cannot overwrite a later one.
   return (dispatch, _getState, { services: { billing }, getTaskQueue }) =>
     getTaskQueue("entitlement")(async () => {
+      // The store answers from its own cache when offline, so the network state is not checked.
       const query = withTimeout(billing.getEntitlement(), QUERY_TIMEOUT_MS);
       const entitlement = await query.catch(() => null);
       if (!entitlement) return;

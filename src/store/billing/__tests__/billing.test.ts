@@ -46,6 +46,15 @@ describe("purchasePlan", () => {
     expect(selectIsPlus(store.getState())).toBe(false);
   });
 
+  it("does not open the store's sheet on a device that is offline", async () => {
+    const { store, services } = await createTestStore();
+    const purchase = jest.spyOn(services.billing, "purchase");
+    services.network.setOnline(false);
+
+    expect(await store.dispatch(purchasePlan("lifetime"))).toBe("failed");
+    expect(purchase).not.toHaveBeenCalled();
+  });
+
   it("grants Plus when a pending purchase is approved", async () => {
     const { store, services } = await createTestStore();
     services.billing.setMode("pending");

@@ -1,0 +1,27 @@
+import { screen, userEvent } from "@testing-library/react-native";
+
+import { createFakeBilling } from "@/dev/fakeBilling";
+import { selectIsPlus } from "@/src/store/selectors/effectiveSettings";
+import { createFakeClock } from "@/test/fakes/fakeClock";
+import { createFakeNetwork } from "@/test/fakes/fakeNetwork";
+import { renderApp } from "@/test/renderApp";
+
+it("acceptance check 10: lifetime stays active after a restart offline", async () => {
+  const { services } = await renderApp();
+  await userEvent.press(screen.getByRole("tab", { name: "Me" }));
+  await userEvent.press(await screen.findByRole("button", { name: "Purrtide Plus" }));
+  await userEvent.press(await screen.findByRole("radio", { name: /^Lifetime/ }));
+  await userEvent.press(screen.getByRole("button", { name: "Buy lifetime" }));
+  await screen.findByText("Welcome to Plus");
+  screen.unmount();
+
+  const billing = createFakeBilling(createFakeClock());
+  const network = createFakeNetwork();
+  billing.setMode("offline");
+  network.setOnline(false);
+  const { store } = await renderApp({ services: { storage: services.storage, billing, network } });
+  await userEvent.press(screen.getByRole("tab", { name: "Me" }));
+
+  expect(await screen.findByRole("button", { name: "Purrtide Plus, Lifetime" })).toBeOnTheScreen();
+  expect(selectIsPlus(store.getState())).toBe(true);
+});
