@@ -10,6 +10,7 @@ import { ListRow } from "@/src/components/ListRow";
 import { RadioRow } from "@/src/components/RadioRow";
 import { Section } from "@/src/components/Section";
 import { useAppDispatch, useAppSelector } from "@/src/hooks/store";
+import { describeDurations } from "@/src/lib/breathing/describeDurations";
 import type { Pattern } from "@/src/lib/records/pattern";
 import { selectCustomPatterns } from "@/src/store/patterns/selectors";
 import { selectIsPlus, selectPattern } from "@/src/store/selectors/effectiveSettings";
@@ -20,7 +21,7 @@ function CustomPatternRow({ pattern }: { pattern: Pattern }): ReactNode {
   const navigation = useNavigation();
   const isPlus = useAppSelector(selectIsPlus);
   const isSelected = useAppSelector((state) => selectPattern(state).id === pattern.id);
-  const { inhale, hold, exhale, hold2 } = useAppSelector((state) =>
+  const durations = useAppSelector((state) =>
     isPlus ? selectPattern(state, pattern.id) : pattern,
   );
 
@@ -32,7 +33,7 @@ function CustomPatternRow({ pattern }: { pattern: Pattern }): ReactNode {
   return (
     <RadioRow
       title={pattern.name}
-      description={`In ${inhale}, hold ${hold}, out ${exhale}, rest ${hold2}`}
+      description={describeDurations(durations)}
       badge={!isPlus && <PlusBadge />}
       isSelected={isSelected}
       onPress={handleSelect}
