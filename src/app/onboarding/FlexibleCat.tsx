@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Cat } from "@/src/components/artwork/Cat";
 import { CAT_ASPECT_RATIO } from "@/src/components/artwork/catGeometry";
-import type { CatEyes } from "@/src/components/artwork/StillCat";
+import type { CatEyes } from "@/src/components/artwork/CatFigure";
 import { useRoomProps } from "@/src/hooks/useRoomProps";
 
 /** Below this width the cat is not drawn, and the step's content keeps the space. */

@@ -22,7 +22,7 @@ export function PermissionStep(): ReactNode {
   const dispatch = useAppDispatch();
   const { device } = useServices();
   const { getValues } = useFormContext<OnboardingValues>();
-  const { isCompact } = useStepMetrics();
+  const { isCompact, isShort } = useStepMetrics();
   const catName = useCatName();
   const isAnalyticsOn = useAppSelector((state) => state.preferences.analytics);
   const [isRequesting, setIsRequesting] = useState(false);
@@ -47,7 +47,11 @@ export function PermissionStep(): ReactNode {
       step="Permission"
       eyes="closed"
       primaryAction={
-        <Button label={`Let ${catName} call`} isBusy={isRequesting} onPress={requestPermission} />
+        <Button
+          label={isShort ? "Allow calls" : `Let ${catName} call`}
+          isBusy={isRequesting}
+          onPress={requestPermission}
+        />
       }
       secondaryAction={<Button label="Not now" variant="text" onPress={finishOnboarding} />}
       footnote="Not a medical device. Stop if you feel unwell."

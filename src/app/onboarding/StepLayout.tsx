@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Room } from "@/src/components/artwork/Room";
 import { RoomSheet } from "@/src/components/artwork/RoomSheet";
-import type { CatEyes } from "@/src/components/artwork/StillCat";
+import type { CatEyes } from "@/src/components/artwork/CatFigure";
 import { Text } from "@/src/components/Text";
 import { useColors } from "@/src/hooks/useColors";
 import { useRoomProps } from "@/src/hooks/useRoomProps";
@@ -80,9 +80,11 @@ export function StepLayout({
       <KeyboardAvoidingView behavior="padding" style={[styles.fill, styles.row, insetStyle]}>
         <Room {...roomProps} eyes={eyes} style={styles.sideRoom} />
         <View style={styles.sidePanel}>
-          <View style={styles.sideHeader}>
-            <StepHeader step={step} colors={colors} />
-          </View>
+          {!isKeyboardVisible && (
+            <View style={styles.sideHeader}>
+              <StepHeader step={step} colors={colors} />
+            </View>
+          )}
           <ScrollView
             {...scrollProps}
             keyboardShouldPersistTaps="handled"
@@ -103,9 +105,12 @@ export function StepLayout({
           {...roomProps}
           {...scrollProps}
           eyes={eyes}
-          minSceneHeight={150}
+          minSceneHeight={190}
           header={
-            <StepHeader step={step} colors={roomProps.isNight ? DARK_COLORS : LIGHT_COLORS} />
+            !isCompact &&
+            !isKeyboardVisible && (
+              <StepHeader step={step} colors={roomProps.isNight ? DARK_COLORS : LIGHT_COLORS} />
+            )
           }
         >
           <View style={isTall && !isKeyboardVisible ? styles.tallSheet : styles.sheet}>

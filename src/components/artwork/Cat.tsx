@@ -1,61 +1,61 @@
-import { lazy, type ReactElement, Suspense, useCallback, useEffect, useState } from "react";
-import { StyleSheet, View } from "react-native";
-import type { SharedValue } from "react-native-reanimated";
+import { type ReactElement, useMemo } from "react";
+import { Animated, type ViewStyle } from "react-native";
 
-import type { Breed, Cushion } from "@/src/constants/appearance";
+import { type CatEyes, CatFigure, type CatPart, type CatProps } from "./CatFigure";
+import { CAT_CANVAS, MAX_BODY_SWELL, MAX_HEAD_LIFT, MAX_TAIL_DEGREES } from "./catGeometry";
+import { IDLE_CURVES } from "./idleCurves";
+import { useIdleTime } from "./useIdleTime";
 
-import { CAT_CANVAS } from "./catGeometry";
-import { type CatEyes, StillCat } from "./StillCat";
+const BLINK_FRAMES = ["open", "half", "closed"] as const;
 
-/** Keeps the evaluation of Reanimated out of start-up and out of screen transitions. */
-const IDLE_DELAY_MS = 1000;
+type PartStyles = Partial<Record<CatPart, Animated.WithAnimatedObject<ViewStyle>>>;
 
-// If the import fails, the still cat stays.
-const AnimatedCat = lazy(() => import("./AnimatedCat").catch(() => ({ default: () => <></> })));
+function createIdleStyles(time: Animated.Value, scale: number, eyes: CatEyes): PartStyles {
+  function getLevel(curveName: keyof typeof IDLE_CURVES): Animated.AnimatedInterpolation<number> {
+    return time.interpolate({ ...IDLE_CURVES[curveName], extrapolate: "clamp" });
+  }
 
-interface CatProps {
-  breed: Breed;
-  cushion: Cushion;
-  /** In points. The height is three quarters of it. */
-  width: number;
-  eyes?: CatEyes;
-  isNight?: boolean;
-  /** From 0 (exhaled) to 1 (inhaled). Replaces the idle animations. */
-  breathLevel?: SharedValue<number>;
+  const inputRange = [0, 1];
+  const breathLevel = getLevel("breath");
+  const scaleY = breathLevel.interpolate({ inputRange, outputRange: [1, 1 + MAX_BODY_SWELL] });
+  const translateY = breathLevel.interpolate({
+    inputRange,
+    outputRange: [0, -MAX_HEAD_LIFT * scale],
+  });
+  const rotate = getLevel("tail").interpolate({
+    inputRange,
+    outputRange: ["0deg", `${MAX_TAIL_DEGREES}deg`],
+  });
+
+  return {
+    body: { transform: [{ scaleY }] },
+    head: { transform: [{ translateY }] },
+    tail: { transform: [{ rotate }] },
+    open: { opacity: getLevel("openEyes") },
+    half: { opacity: getLevel("halfEyes") },
+    closed: { opacity: eyes === "open" ? getLevel("closedEyes") : 1 },
+  };
 }
 
-export function Cat({
-  breed,
-  cushion,
-  width,
-  eyes = "open",
-  isNight = false,
-  breathLevel,
-}: CatProps): ReactElement {
-  const [isAnimated, setIsAnimated] = useState(breathLevel !== undefined);
-  const [isAnimatedCatDrawn, setIsAnimatedCatDrawn] = useState(false);
-  const scale = width / CAT_CANVAS.width;
-  const catProps = { breed, cushion, eyes, scale, isNight };
-
-  const removeStillCat = useCallback(() => setIsAnimatedCatDrawn(true), []);
-
-  useEffect(() => {
-    const timer = setTimeout(() => setIsAnimated(true), IDLE_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
+/**
+ * The idle cat: it breathes, blinks and moves its tail. It uses React Native's `Animated`, because
+ * it is on the first screen, whose JavaScript budget has no room for Reanimated.
+ */
+export function Cat({ eyes = "open", ...props }: CatProps): ReactElement {
+  const time = useIdleTime();
+  const scale = props.width / CAT_CANVAS.width;
+  const idleStyles = useMemo(() => createIdleStyles(time, scale, eyes), [time, scale, eyes]);
 
   return (
-    <View aria-hidden style={[styles.canvas, { width, height: CAT_CANVAS.height * scale }]}>
-      {!isAnimatedCatDrawn && <StillCat {...catProps} />}
-      {isAnimated && (
-        <Suspense>
-          <AnimatedCat {...catProps} breathLevel={breathLevel} onLoad={removeStillCat} />
-        </Suspense>
+    <CatFigure
+      {...props}
+      eyeFrames={eyes === "open" ? BLINK_FRAMES : [eyes]}
+      renderPart={(part, style, layers) => (
+        // A view keeps the opacity that the native driver set, so closed eyes need a new view.
+        <Animated.View key={part === "closed" ? eyes : part} style={[style, idleStyles[part]]}>
+          {layers}
+        </Animated.View>
       )}
-    </View>
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  canvas: { pointerEvents: "none" },
-});

@@ -14,15 +14,14 @@ interface CatLayerProps {
   /** Points per canvas pixel. */
   scale: number;
   isNight: boolean;
-  onLoad?: () => void;
 }
 
-export function CatLayer({ name, source, scale, isNight, onLoad }: CatLayerProps): ReactElement {
+export function CatLayer({ name, source, scale, isNight }: CatLayerProps): ReactElement {
   const frame = scaleFrame(LAYER_FRAMES[name], scale);
 
   return (
     <>
-      <Image source={source} fadeDuration={0} onLoad={onLoad} style={[styles.image, frame]} />
+      <Image source={source} fadeDuration={0} style={[styles.image, frame]} />
       {isNight && (
         <Image
           source={source}

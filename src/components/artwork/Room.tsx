@@ -5,9 +5,9 @@ import { Image, type StyleProp, StyleSheet, View, type ViewStyle } from "react-n
 import type { Appearance } from "@/src/constants/appearance";
 
 import { Cat } from "./Cat";
+import type { CatEyes } from "./CatFigure";
 import { getRoomImage } from "./roomImages";
 import { getRoomLayout, type Size } from "./roomLayout";
-import type { CatEyes } from "./StillCat";
 
 const WALL_FADE_HEIGHT = 28;
 

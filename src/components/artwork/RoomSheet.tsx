@@ -7,9 +7,9 @@ import type { Appearance } from "@/src/constants/appearance";
 import { useColors } from "@/src/hooks/useColors";
 import { RADIUS } from "@/src/ui/styles/layout";
 
+import type { CatEyes } from "./CatFigure";
 import { Room } from "./Room";
 import { getRoomImage } from "./roomImages";
-import type { CatEyes } from "./StillCat";
 
 interface RoomSheetProps extends Pick<ScrollViewProps, "onLayout" | "onContentSizeChange"> {
   appearance: Appearance;

@@ -4,7 +4,7 @@ import { CAT_ASPECT_RATIO, type Frame } from "./catGeometry";
 const IMAGE_WIDTH = 1600;
 const IMAGE_HEIGHT = 1400;
 const PLAIN_WALL_HEIGHT = 330;
-const MIN_VISIBLE_WIDTH = 1200;
+const MIN_VISIBLE_WIDTH = 1000;
 const CAT_WIDTH = 860;
 const CAT_BOTTOM_MARGIN = 103;
 

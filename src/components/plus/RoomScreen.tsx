@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import type { CatEyes } from "@/src/components/artwork/StillCat";
+import type { CatEyes } from "@/src/components/artwork/CatFigure";
 import { Room } from "@/src/components/artwork/Room";
 import { ScreenStatusBar } from "@/src/components/ScreenStatusBar";
 import type { Appearance } from "@/src/constants/appearance";

@@ -10,8 +10,8 @@ import Animated, {
   withTiming,
 } from "react-native-reanimated";
 
-import { Cat } from "@/src/components/artwork/Cat";
-import type { CatEyes } from "@/src/components/artwork/StillCat";
+import { GuidedCat } from "@/src/components/artwork/GuidedCat";
+import type { CatEyes } from "@/src/components/artwork/CatFigure";
 import { useAppSelector } from "@/src/hooks/store";
 import { selectAppearance } from "@/src/store/selectors/effectiveSettings";
 import { DARK_COLORS, WIND_DOWN_COLORS } from "@/src/ui/styles/colors";
@@ -88,7 +88,7 @@ export function SeaScene({
         </Animated.View>
         <WaveLayer wave={BACK_WAVE} layout={layout} tideLevel={tideLevel} />
         <Animated.View style={[styles.centered, { top: top + CAT.exhaledTop * scale }, catStyle]}>
-          <Cat
+          <GuidedCat
             breed={breed}
             cushion={cushion}
             width={CAT.width * scale}

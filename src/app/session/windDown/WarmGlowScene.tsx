@@ -8,7 +8,7 @@ import Animated, {
 } from "react-native-reanimated";
 
 import { getSeaLayout } from "@/src/app/session/sea/seaLayout";
-import { Cat } from "@/src/components/artwork/Cat";
+import { GuidedCat } from "@/src/components/artwork/GuidedCat";
 import { useAppSelector } from "@/src/hooks/store";
 import { selectAppearance } from "@/src/store/selectors/effectiveSettings";
 import { WIND_DOWN_COLORS } from "@/src/ui/styles/colors";
@@ -53,7 +53,7 @@ export function WarmGlowScene({ breathLevel, dimLevel }: WarmGlowSceneProps): Re
         />
       </Animated.View>
       <View style={[styles.centered, { top: top + CAT.top * scale }]}>
-        <Cat
+        <GuidedCat
           breed={breed}
           cushion={cushion}
           width={CAT.width * scale}

@@ -18,7 +18,7 @@ describe("getRoomLayout", () => {
   });
 
   it("extends the wall above the image in a tall container", () => {
-    const layout = getRoomLayout({ width: 600, height: 1000 }, 0);
+    const layout = getRoomLayout({ width: 500, height: 1000 }, 0);
 
     expect(layout.wallExtensionHeight).toBe(300);
   });
