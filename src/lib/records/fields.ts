@@ -1,6 +1,8 @@
 import * as v from "valibot";
 
-const UUID_FORMAT = /^[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
+// Without a JIT, repeated character classes match twice as fast as `{n}` quantifiers.
+const UUID_GROUPS = [8, 4, 4, 4, 12].map((length) => "[0-9a-f]".repeat(length));
+const UUID_FORMAT = new RegExp(`^${UUID_GROUPS.join("-")}$`);
 
 /** The last millisecond of the year 9999. */
 const MAX_TIMESTAMP = 253_402_300_799_999;

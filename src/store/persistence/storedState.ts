@@ -4,7 +4,7 @@ import * as v from "valibot";
 import { callSettingsSchema } from "@/src/lib/records/callSettings";
 import { catSchema } from "@/src/lib/records/cat";
 import { entitlementSchema } from "@/src/lib/records/entitlement";
-import { historyEntrySchema } from "@/src/lib/records/historyEntry";
+import { type HistoryEntry, historyEntrySchema } from "@/src/lib/records/historyEntry";
 import { patternSchema } from "@/src/lib/records/pattern";
 import { preferencesSchema } from "@/src/lib/records/preferences";
 import { activeSessionSchema } from "@/src/store/slices/activeSessionSlice";
@@ -15,6 +15,8 @@ import { paceTuningSchema } from "@/src/store/slices/paceTuningSlice";
 import { statisticsSchema } from "@/src/store/slices/statisticsSlice";
 import { syncSchema } from "@/src/store/slices/syncSlice";
 
+import { createGuard } from "./createGuard";
+
 export const STORAGE_VERSION = 1;
 
 /** Entry `n` converts the state of version `n - 1` to version `n`. */
@@ -23,7 +25,9 @@ export const STORAGE_MIGRATIONS: MigrationManifest = {};
 /** The slices that are stored. One that is absent from storage starts with its initial state. */
 export const storedStateSchema = v.partial(
   v.object({
-    history: v.array(historyEntrySchema),
+    history: v.array(
+      v.custom<HistoryEntry>(createGuard(historyEntrySchema), "Expected a valid history entry"),
+    ),
     activeSession: activeSessionSchema,
     calls: callsSchema,
     callSettings: callSettingsSchema,
