@@ -5,7 +5,7 @@ import { CatFace } from "@/src/components/artwork/CatFace";
 import { CUSHION_THUMBNAILS, ROOM_THUMBNAILS } from "@/src/components/artwork/thumbnails";
 import { type Appearance, BREEDS, CUSHIONS, ROOMS } from "@/src/constants/appearance";
 
-import { OptionPicker, TILE_SIZE } from "./OptionPicker";
+import { OptionPicker } from "./OptionPicker";
 
 const BREED_LABELS = {
   ginger: "Ginger",
@@ -70,7 +70,7 @@ export function AppearancePickers({
           <Image
             aria-hidden
             source={ROOM_THUMBNAILS[room][isNight ? "night" : "day"]}
-            style={TILE_SIZE}
+            style={styles.room}
           />
         )}
       />
@@ -79,5 +79,6 @@ export function AppearancePickers({
 }
 
 const styles = StyleSheet.create({
-  cushion: { width: 69, height: 20 },
+  cushion: { width: 66, height: 19 },
+  room: { position: "absolute", width: "100%", height: "100%" },
 });

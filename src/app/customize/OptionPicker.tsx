@@ -6,8 +6,6 @@ import { Touchable } from "@/src/components/Touchable";
 import { useColors } from "@/src/hooks/useColors";
 import { RADIUS, SCREEN_PADDING, SMALL_GAP } from "@/src/ui/styles/layout";
 
-export const TILE_SIZE = { width: 80, height: 66 };
-
 interface OptionPickerProps<Option extends string> {
   title: string;
   /** Stands beside the title. */
@@ -31,6 +29,7 @@ export function OptionPicker<Option extends string>({
 }: OptionPickerProps<Option>): ReactNode {
   const colors = useColors();
   const { width, height } = useWindowDimensions();
+  const isGrid = width > height;
 
   const tiles = options.map((option) => {
     const isSelected = option === value;
@@ -44,7 +43,7 @@ export function OptionPicker<Option extends string>({
         label={labels[option]}
         aria-checked={isSelected}
         onPress={() => onChange(option)}
-        style={styles.option}
+        style={[styles.option, isGrid ? styles.gridOption : styles.stripOption]}
       >
         <View style={[styles.tile, { backgroundColor: colors.surface }]}>
           {renderPicture(option)}
@@ -65,7 +64,7 @@ export function OptionPicker<Option extends string>({
         </Text>
         {badge}
       </View>
-      {width > height ? (
+      {isGrid ? (
         <View style={styles.grid}>{tiles}</View>
       ) : (
         <ScrollView
@@ -86,10 +85,14 @@ const styles = StyleSheet.create({
   titleLine: { flexDirection: "row", alignItems: "center", gap: SMALL_GAP },
   grid: { flexDirection: "row", flexWrap: "wrap", gap: SMALL_GAP },
   strip: { marginHorizontal: -SCREEN_PADDING },
-  stripContent: { gap: SMALL_GAP, paddingHorizontal: SCREEN_PADDING },
+  stripContent: { flexGrow: 1, gap: SMALL_GAP, paddingHorizontal: SCREEN_PADDING },
   option: { alignItems: "center", gap: 4, borderRadius: RADIUS.chip },
+  gridOption: { minWidth: 98 },
+  // Narrow enough that a fifth tile shows at the edge of a phone.
+  stripOption: { flexGrow: 1, minWidth: 72 },
   tile: {
-    ...TILE_SIZE,
+    alignSelf: "stretch",
+    height: 70,
     alignItems: "center",
     justifyContent: "center",
     overflow: "hidden",

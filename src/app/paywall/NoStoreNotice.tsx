@@ -14,7 +14,7 @@ export function NoStoreNotice(): ReactNode {
       <Notice
         icon={webIcon}
         title="Plus isn't available in the browser"
-        message="It is sold in the phone, tablet and Mac apps, and buying it there doesn't unlock it here. Calls, three breaths and Wind down stay free."
+        message="It is sold in the phone, tablet and Mac apps, and buying it there doesn't unlock it here. Calls, three breaths and Wind down are always free."
       />
       <PaywallActions>
         <Button label="Done" onPress={navigation.goBack} />

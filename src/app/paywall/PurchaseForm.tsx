@@ -82,7 +82,7 @@ export function PurchaseForm(): ReactNode {
           />
         )}
         <Text variant="caption" color="onSurfaceVariant" isCentered style={styles.terms}>
-          {texts && `${texts.terms} `}Calls, three breaths and Wind down stay free.
+          {texts && `${texts.terms}\n`}Calls, three breaths and Wind down stay free.
         </Text>
       </PaywallActions>
     </>

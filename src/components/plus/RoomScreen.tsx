@@ -17,7 +17,7 @@ import {
 } from "@/src/ui/styles/layout";
 
 const HEADER_HEIGHT = TOUCH_TARGET + SMALL_GAP;
-const MIN_ROOM_HEIGHT = 150;
+const MIN_ROOM_HEIGHT = 120;
 const SIDE_SHEET_WIDTH = 480;
 
 interface RoomScreenProps {
@@ -35,7 +35,10 @@ interface RoomScreenProps {
   children: ReactNode;
 }
 
-/** The cat's room with a scrolling sheet below it, or beside it in a landscape window. */
+/**
+ * The cat's room with a scrolling sheet below it, or beside it in a landscape window.
+ * Unlike in `RoomSheet`, the room never scrolls away, so it works as a live preview.
+ */
 export function RoomScreen({
   header,
   hasHeaderWall = false,
@@ -108,5 +111,5 @@ const styles = StyleSheet.create({
   },
   sideColumn: { justifyContent: "center", paddingHorizontal: 32 },
   content: { flexGrow: 1, gap: GAP, paddingTop: SCREEN_PADDING, paddingBottom: SMALL_GAP },
-  footer: { paddingTop: SMALL_GAP, paddingBottom: GAP },
+  footer: { paddingTop: SMALL_GAP, paddingBottom: SCREEN_PADDING },
 });
