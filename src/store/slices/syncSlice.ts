@@ -63,10 +63,7 @@ export const syncSlice = createSlice({
       },
       revocation: null,
     }),
-    /** The server has already unlinked this device. */
     groupLeft: () => initialState,
-    /** This device is about to join another group. A listener unlinks it from the present one. */
-    groupAbandoned: () => initialState,
     membershipRevoked: (_state, action: PayloadAction<Revocation>): SyncState => ({
       membership: null,
       revocation: action.payload,
@@ -134,7 +131,6 @@ export const syncSlice = createSlice({
 export const {
   groupJoined,
   groupLeft,
-  groupAbandoned,
   membershipRevoked,
   revocationDismissed,
   syncSwitched,

@@ -5,7 +5,7 @@ import { normalizeLinkCode } from "@/src/lib/sync/linkCode";
 import type { ApiSchemas } from "@/src/services/apiService";
 import { flushStorage } from "@/src/store/persistence/thunks";
 import { catAdopted } from "@/src/store/slices/catSlice";
-import { groupAbandoned, groupJoined, syncSwitched } from "@/src/store/slices/syncSlice";
+import { groupJoined, syncSwitched } from "@/src/store/slices/syncSlice";
 import type { AppThunk } from "@/src/store/types";
 
 import { SyncError } from "./failures";
@@ -34,9 +34,8 @@ export function acceptInvitation(invitation: Invitation): AppThunk<Promise<void>
       void dispatch(declineInvitation(invitation));
       throw new SyncError("tokenUnavailable");
     }
-    dispatch(groupAbandoned());
-    if (cat) dispatch(catAdopted(cat));
     dispatch(groupJoined({ deviceId }));
+    if (cat) dispatch(catAdopted(cat));
     await dispatch(flushStorage());
   };
 }

@@ -9,7 +9,7 @@ import type { ListenerContext, RootState } from "@/src/store/types";
 
 import { networkReconnected, syncRequested } from "./actions";
 import { loadDevices } from "./manageGroup";
-import { startMembershipListeners } from "./membershipListeners";
+import { startMembershipListener } from "./membershipListener";
 import { selectActiveMembership } from "./selectors";
 import { sendWithToken } from "./sendWithToken";
 import { syncRecords } from "./syncRecords";
@@ -80,7 +80,7 @@ function startSocketListener(context: ListenerContext): void {
 
 export function startSyncListeners(context: ListenerContext): void {
   const { api, network } = context.services;
-  startMembershipListeners(context);
+  startMembershipListener(context);
   if (!api.isConfigured) return;
 
   startRecordListener(context);

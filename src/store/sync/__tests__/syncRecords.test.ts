@@ -2,7 +2,6 @@ import { ApiError, type ApiSchemas } from "@/src/services/apiService";
 import { recordsMerged } from "@/src/store/actions";
 import { updateCat } from "@/src/store/cat/thunks";
 import { flushStorage } from "@/src/store/persistence/thunks";
-import { catAdopted } from "@/src/store/slices/catSlice";
 import { feelingSaved, sessionSaved } from "@/src/store/slices/historySlice";
 import { patternSaved } from "@/src/store/slices/patternsSlice";
 import { syncSwitched } from "@/src/store/slices/syncSlice";
@@ -172,11 +171,12 @@ describe("an imported backup", () => {
     expect(getServerGroup(phone).getRecords().sessions).toMatchObject([{ startedAt: 1000 }]);
   });
 
-  it("replaces the cat on the other device, even if its cat is older", async () => {
+  it("has its cat copied to the other device", async () => {
     const phone = await launchSyncedDevice();
     const tablet = await launchLinkedDevice(phone);
+    const cat = createCat({ name: "Tofu", updatedAt: TEST_START_TIME + 1 });
 
-    phone.store.dispatch(catAdopted(createCat({ name: "Tofu", updatedAt: 1000 })));
+    phone.store.dispatch(recordsMerged({ records: createRecordSet({ cat }), origin: "backup" }));
     await flushPromises();
 
     expect(tablet.store.getState().cat?.name).toBe("Tofu");

@@ -1,11 +1,9 @@
 import { isAnyOf } from "@reduxjs/toolkit";
 
-import { getNextUpdatedAt } from "@/src/lib/records/mergeRecords";
 import { hasErrorCode } from "@/src/services/apiService";
 import { dataErased } from "@/src/store/actions";
 import { flushStorage } from "@/src/store/persistence/thunks";
-import { catAdopted, catSaved } from "@/src/store/slices/catSlice";
-import { groupAbandoned, groupLeft, membershipRevoked } from "@/src/store/slices/syncSlice";
+import { groupJoined, groupLeft, membershipRevoked } from "@/src/store/slices/syncSlice";
 import { toastShown } from "@/src/store/slices/toastSlice";
 import type { AppThunk, ListenerContext } from "@/src/store/types";
 
@@ -26,30 +24,21 @@ function unlinkFormerDevice(deviceId: string): AppThunk<Promise<void>> {
   };
 }
 
-export function startMembershipListeners(context: ListenerContext): void {
-  const { dispatch, getState, startListening, services } = context;
+/** Cleans up after a membership that ends or is replaced. */
+export function startMembershipListener(context: ListenerContext): void {
+  const { dispatch, startListening, services } = context;
 
   startListening({
-    matcher: isAnyOf(dataErased, groupAbandoned, groupLeft, membershipRevoked),
+    matcher: isAnyOf(dataErased, groupJoined, groupLeft, membershipRevoked),
     async effect(action, { getOriginalState }) {
       const deviceId = selectMembership(getOriginalState())?.deviceId;
       if (!deviceId) return;
       await dispatch(flushStorage());
-      if (dataErased.match(action) || groupAbandoned.match(action)) {
+      if (dataErased.match(action) || groupJoined.match(action)) {
         await dispatch(unlinkFormerDevice(deviceId));
       }
       // Without its device id, a token that cannot be removed is never read again.
       await services.token.removeToken(deviceId).catch(() => {});
-    },
-  });
-
-  // A backup's cat can be older than the group's. Saved as an edit, it wins on every device.
-  startListening({
-    actionCreator: catAdopted,
-    effect({ payload: cat }, { getOriginalState }) {
-      if (!selectMembership(getState())) return;
-      const nextUpdatedAt = getNextUpdatedAt(getOriginalState().cat, services.clock.getTime());
-      dispatch(catSaved({ ...cat, updatedAt: Math.max(cat.updatedAt, nextUpdatedAt) }));
     },
   });
 }
