@@ -47,10 +47,10 @@ function pullRecords(): AppThunk<Promise<void>> {
   };
 }
 
-/** Resolves to whether another device pushed in the meantime. */
-function pushRecords(): AppThunk<Promise<boolean>> {
+/** Pushes the outbox of `snapshot`, and resolves to whether another device pushed meanwhile. */
+function pushRecords(snapshot: RootState): AppThunk<Promise<boolean>> {
   return async (dispatch, getState) => {
-    const sentOutbox = requireActiveMembership(getState()).outbox;
+    const sentOutbox = requireActiveMembership(snapshot).outbox;
     if (isOutboxEmpty(sentOutbox)) return false;
     let hasMore = false;
     let rejectedCount = 0;
@@ -77,7 +77,7 @@ function pushRecords(): AppThunk<Promise<boolean>> {
       }
     }
 
-    const { cat, patterns, letters, history } = getState();
+    const { cat, patterns, letters, history } = snapshot;
     const records = { cat, patterns, letters: letters.items, history };
     for (const batch of getUploadBatches(records, sentOutbox)) {
       await pushBatch(batch);
@@ -93,9 +93,11 @@ function pushRecords(): AppThunk<Promise<boolean>> {
 
 /** It pulls first, so that a device whose pushes are refused still receives changes. */
 function exchangeRecords(): AppThunk<Promise<void>> {
-  return async (dispatch) => {
+  return async (dispatch, getState) => {
+    // A full upload of the state after the pull would send back all that the pull received.
+    const snapshot = getState();
     await dispatch(pullRecords());
-    const hasMore = await dispatch(pushRecords());
+    const hasMore = await dispatch(pushRecords(snapshot));
     if (hasMore) await dispatch(pullRecords());
   };
 }

@@ -9,7 +9,12 @@ import { flushPromises, type TestStoreOptions } from "@/test/createTestStore";
 import { createFakeApi } from "@/test/fakes/fakeApi";
 import { createCat } from "@/test/fixtures";
 import { renderApp } from "@/test/renderApp";
-import { getServerGroup, goOffline, launchLinkedDevice, launchSyncedDevice } from "@/test/syncDevices";
+import {
+  getServerGroup,
+  goOffline,
+  launchLinkedDevice,
+  launchSyncedDevice,
+} from "@/test/syncDevices";
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
@@ -58,7 +63,9 @@ describe("Cloud sync", () => {
   it("says that sync is unavailable in a build without a server", async () => {
     await openCloudSync({ services: { api: { ...createFakeApi(), isConfigured: false } } });
 
-    expect(await screen.findByRole("heading", { name: "Not available in this version" })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole("heading", { name: "Not available in this version" }),
+    ).toBeOnTheScreen();
   });
 
   it("stays off and says why if it is turned on offline", async () => {
@@ -77,7 +84,9 @@ describe("Cloud sync", () => {
 
     act(() => phone.store.dispatch(updateCat({ name: "Tofu" })));
 
-    expect(await screen.findByRole("button", { name: "Cloud sync, Sync paused" })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole("button", { name: "Cloud sync, Sync paused" }),
+    ).toBeOnTheScreen();
   });
 
   it("counts a link code down to its expiry", async () => {
@@ -146,7 +155,10 @@ describe("entering a code", () => {
   it.each([
     [new ApiError("linkCodeWrong"), "That code isn't right. Check it and try again."],
     [new ApiError("linkCodeExpired"), "That code has expired. Get a new one on your other device."],
-    [new ApiError("linkCodeUsed"), "That code was already used. Get a new one on your other device."],
+    [
+      new ApiError("linkCodeUsed"),
+      "That code was already used. Get a new one on your other device.",
+    ],
     [new ApiError("tooManyAttempts", 90), "Too many attempts. Try again in 2 minutes."],
     [new ApiError("unreachable"), "Can't reach the sync server right now. Please try again."],
   ])("explains %s and keeps the input", async (error, expected) => {

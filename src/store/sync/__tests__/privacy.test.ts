@@ -5,7 +5,13 @@ import { callSettingsChanged } from "@/src/store/slices/callSettingsSlice";
 import { feelingSaved, sessionSaved } from "@/src/store/slices/historySlice";
 import { flushPromises } from "@/test/createTestStore";
 import { createFeeling, createSession } from "@/test/fixtures";
-import { goOffline, goOnline, launchDevice, launchSyncedDevice, type TestDevice } from "@/test/syncDevices";
+import {
+  goOffline,
+  goOnline,
+  launchDevice,
+  launchSyncedDevice,
+  type TestDevice,
+} from "@/test/syncDevices";
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());

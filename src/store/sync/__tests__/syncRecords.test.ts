@@ -37,6 +37,14 @@ function createHistory(length: number) {
   }));
 }
 
+/** Returns the number of sessions in each push that had any. */
+function getPushedSessionCounts({ services }: TestDevice) {
+  return services.api.requests
+    .filter(({ name }) => name === "pushRecords")
+    .map(({ parameters }) => (parameters[1] as ApiSchemas["PushRequest"]).records.sessions.length)
+    .filter((count) => count > 0);
+}
+
 /** Rejects each push for which `isRejected` is true. */
 function rejectPushes(
   { services }: TestDevice,
@@ -86,6 +94,14 @@ describe("uploading", () => {
     expect(tablet.store.getState().history).toHaveLength(2500);
   });
 
+  it("does not send back the history that it downloaded on joining", async () => {
+    const phone = await launchSyncedDevice({ history: createHistory(3) });
+
+    const tablet = await launchLinkedDevice(phone);
+
+    expect(getPushedSessionCounts(tablet)).toEqual([]);
+  });
+
   it("uploads an edit made while a push is in flight", async () => {
     const phone = await launchSyncedDevice();
     phone.services.api.setInterceptor(({ name }, send) => {
@@ -122,14 +138,9 @@ describe("uploading", () => {
     await phone.store.dispatch(turnSyncOn());
     await flushPromises();
 
-    const { services } = await restartDevice(phone);
+    const restartedPhone = await restartDevice(phone);
 
-    const sessionCounts = services.api.requests
-      .filter(({ name }) => name === "pushRecords")
-      .map(
-        ({ parameters }) => (parameters[1] as ApiSchemas["PushRequest"]).records.sessions.length,
-      );
-    expect(sessionCounts.filter((count) => count > 0)).toEqual([501]);
+    expect(getPushedSessionCounts(restartedPhone)).toEqual([501]);
   });
 
   it("uploads what changed while sync was off once it is on again", async () => {
