@@ -46,7 +46,7 @@ export function DeviceRow({ device }: { device: LinkedDevice }): ReactNode {
         <ConfirmationDialog
           title={`Unlink that ${noun}?`}
           message="It stops syncing and keeps what it already has. You can link it again with a new code."
-          confirmLabel="Unlink"
+          confirmLabel={`Unlink ${noun}`}
           request={unlinkOtherDevice(device.id)}
           successMessage={`${title} unlinked`}
           onClose={() => setIsConfirming(false)}

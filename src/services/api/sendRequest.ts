@@ -1,4 +1,4 @@
-import axios from "axios";
+import axios, { isAxiosError } from "axios";
 import * as v from "valibot";
 
 import { SECOND_MS } from "@/src/constants/time";
@@ -26,7 +26,7 @@ export type ApiResponse<Name extends ResponseName> = Name extends keyof ApiSchem
 
 /** An axios error holds the request's headers, so it is replaced and the token goes no further. */
 function convertError(error: unknown): ApiError {
-  const response = axios.isAxiosError(error) ? error.response : undefined;
+  const response = isAxiosError(error) ? error.response : undefined;
   const body: unknown = response?.data;
   if (!v.is(ERROR_RESPONSE_SCHEMA, body)) return new ApiError("unreachable");
   return new ApiError(body.code, Number(response?.headers["retry-after"]) || undefined);

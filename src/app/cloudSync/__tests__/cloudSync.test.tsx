@@ -5,9 +5,10 @@ import { ApiError } from "@/src/services/apiService";
 import { updateCat } from "@/src/store/cat/thunks";
 import { turnSyncOn } from "@/src/store/sync/joinGroup";
 import { createLinkCode, loadDevices, unlinkOtherDevice } from "@/src/store/sync/manageGroup";
-import { flushPromises, type TestStoreOptions } from "@/test/createTestStore";
+import { type TestStoreOptions } from "@/test/createTestStore";
 import { createFakeApi } from "@/test/fakes/fakeApi";
 import { createCat } from "@/test/fixtures";
+import { pressControl } from "@/test/pressControl";
 import { renderApp } from "@/test/renderApp";
 import {
   getServerGroup,
@@ -18,11 +19,6 @@ import {
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
-
-async function pressControl(name: string | RegExp, role = "button") {
-  fireEvent.press(await screen.findByRole(role, { name }));
-  await act(flushPromises);
-}
 
 async function openCloudSync(options?: TestStoreOptions) {
   const device = await renderApp(options);
@@ -114,8 +110,8 @@ describe("Cloud sync", () => {
     const phone = await openCloudSyncTurnedOn();
     const otherPhone = await act(() => launchLinkedDevice(phone));
 
-    await pressControl(/^Unlink phone/);
-    await pressControl("Unlink");
+    await pressControl(/^Unlink phone, Linked/);
+    await pressControl("Unlink phone");
 
     expect(otherPhone.store.getState().sync.revocation).toBe("deviceUnlinked");
     expect(screen.queryByText("Phone")).toBeNull();
