@@ -1,15 +1,13 @@
 import { cpSync, readFileSync, writeFileSync } from "node:fs";
-import { createServer } from "node:http";
-import type { AddressInfo } from "node:net";
 import path from "node:path";
 
 import { expect, type Page, test } from "@playwright/test";
-import serveDirectory from "serve-handler";
 
 import { buildServiceWorker } from "@/scripts/buildServiceWorker";
 
 import { EXPORT_DIRECTORIES, URLS } from "./support/addresses";
 import { openApp, openTab, pressButton } from "./support/openApp";
+import { serveExport } from "./support/serveExport";
 
 const OTHER_WINDOW_NOTICE = "Your cat is in another window";
 
@@ -58,11 +56,8 @@ test("a session runs with sound while offline after the first visit", async ({ p
 test("an update replaces the cached files at the next launch", async ({ page }, testInfo) => {
   const directory = testInfo.outputPath("export");
   cpSync(EXPORT_DIRECTORIES.desktop, directory, { recursive: true });
-  const server = createServer((request, response) =>
-    serveDirectory(request, response, { public: directory }),
-  );
-  await new Promise<void>((resolve) => server.listen(0, "127.0.0.1", resolve));
-  await page.goto(`http://127.0.0.1:${(server.address() as AddressInfo).port}`);
+  const server = await serveExport(directory);
+  await page.goto(server.url);
   await waitUntilCached(page);
 
   const indexPath = path.join(directory, "index.html");
@@ -73,7 +68,7 @@ test("an update replaces the cached files at the next launch", async ({ page }, 
   await page.reload();
 
   await expect(page.locator("body#updated")).toBeAttached();
-  server.close();
+  server.stop();
 });
 
 test("a second window takes over with the first window's changes", async ({ page }) => {
