@@ -15,12 +15,14 @@ import { ThreeBreathsSection } from "./ThreeBreathsSection";
 import { WindDownButton } from "./WindDownButton";
 
 const MARGIN = 24;
+/** Below this window width, the room beside the actions is narrower than a phone. */
+const LARGE_ROOM_WIDTH = 1000;
 
 function GreetingRoom(): ReactNode {
   const roomProps = useRoomProps();
   const { width } = useWindowDimensions();
   const [greetingHeight, setGreetingHeight] = useState(0);
-  const isLarge = width >= 1000;
+  const isLarge = width >= LARGE_ROOM_WIDTH;
 
   return (
     <Room {...roomProps} wallHeight={greetingHeight} style={styles.room}>
@@ -73,7 +75,9 @@ export function WideHome(): ReactNode {
   return (
     <View style={[styles.fill, styles.landscape, insetStyle]}>
       <View style={styles.landscapeRoom}>
-        <GreetingRoom />
+        <View style={[styles.fill, width < LARGE_ROOM_WIDTH && styles.smallRoom]}>
+          <GreetingRoom />
+        </View>
       </View>
       <ScrollView style={styles.sidebar} contentContainerStyle={styles.sidebarContent}>
         <ThreeBreathsSection />
@@ -92,7 +96,8 @@ const styles = StyleSheet.create({
   portrait: { flexGrow: 1, gap: MARGIN, padding: MARGIN },
   portraitRoom: { flexGrow: 1, minHeight: 480 },
   landscape: { flexDirection: "row" },
-  landscapeRoom: { flex: 1, marginVertical: MARGIN, marginLeft: MARGIN },
+  smallRoom: { maxHeight: 470 },
+  landscapeRoom: { flex: 1, justifyContent: "center", marginVertical: MARGIN, marginLeft: MARGIN },
   sidebar: { flexGrow: 0, width: "36%", minWidth: 372, maxWidth: 480 },
   sidebarContent: { flexGrow: 1, justifyContent: "center", gap: GAP, padding: MARGIN },
 });
