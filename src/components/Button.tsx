@@ -12,6 +12,7 @@ import { Touchable } from "./Touchable";
 
 const VARIANTS = {
   filled: { background: "primary", content: "onPrimary" },
+  destructive: { background: "error", content: "background" },
   tonal: { background: "surfaceVariant", content: "onSurface" },
   text: { background: null, content: "primary" },
   quiet: { background: null, content: "onSurfaceVariant" },

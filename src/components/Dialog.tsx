@@ -10,7 +10,7 @@ import { Text } from "./Text";
 interface DialogProps {
   title: string;
   message?: string;
-  confirm: { label: string; onPress: () => void; isBusy?: boolean };
+  confirm: { label: string; onPress: () => void; isBusy?: boolean; variant?: "destructive" };
   /** `null` leaves the confirm button alone. */
   dismissLabel?: string | null;
   /** Called for the dismiss button, the backdrop, Escape and the Android back button. */
@@ -43,7 +43,8 @@ export function Dialog({
         style={[styles.backdrop, { backgroundColor: colors.backdrop }]}
       >
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          <View style={[styles.dialog, { backgroundColor: colors.background }]}>
+          {/* A browser focuses this view first, so that a second Enter does not confirm. */}
+          <View tabIndex={-1} style={[styles.dialog, { backgroundColor: colors.background }]}>
             <Text role="heading" variant="heading">
               {title}
             </Text>
