@@ -3,7 +3,10 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { flushPromises, type TestStoreOptions } from "./createTestStore";
 import { renderApp } from "./renderApp";
 
-export async function pressControl(role: "button" | "checkbox" | "radio" | "switch", name: string | RegExp) {
+export async function pressControl(
+  role: "button" | "checkbox" | "radio" | "switch",
+  name: string | RegExp,
+) {
   fireEvent.press(screen.getByRole(role, { name }));
   await act(flushPromises);
 }

@@ -38,7 +38,7 @@ export function CallRow({ entry, isNext }: CallRowProps): ReactNode {
   const reason =
     usualAnswerMinute !== null &&
     `You usually answer around ${formatMinuteOfDay(usualAnswerMinute)}`;
-  const note = status === "held" ? "Focus or Do Not Disturb was on" : reason;
+  const note = status === "held" ? "Focus kept this one quiet" : reason;
   const label = [formatTime(time), statusLabel, note].filter(Boolean).join(", ");
 
   return (

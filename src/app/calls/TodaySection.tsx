@@ -8,19 +8,19 @@ import { ListCard } from "@/src/components/Card";
 import { ListRow } from "@/src/components/ListRow";
 import { Section } from "@/src/components/Section";
 import { useAppDispatch, useAppSelector } from "@/src/hooks/store";
-import { selectIsPermissionMissing, selectToday } from "@/src/store/calls/selectors";
+import { selectIsPermissionMissing } from "@/src/store/calls/selectors";
 import { pauseCallsForToday } from "@/src/store/calls/thunks";
 import { selectAppearance } from "@/src/store/selectors/effectiveSettings";
 import { callsResumed } from "@/src/store/slices/callsSlice";
 
 import { CallRow } from "./CallRow";
+import { useSettledToday } from "./useSettledToday";
 
 export function TodaySection(): ReactNode {
   const dispatch = useAppDispatch();
   const { breed } = useAppSelector(selectAppearance);
   const isPermissionMissing = useAppSelector(selectIsPermissionMissing);
-  const { entries, deliveredCall, nextCall, hasUpcomingCall, isPaused } =
-    useAppSelector(selectToday);
+  const { entries, deliveredCall, nextCall, hasUpcomingCall, isPaused } = useSettledToday();
   const { title, detail } = useTodaySummary();
   const isResting = !hasUpcomingCall && !deliveredCall && !isPermissionMissing;
 

@@ -98,6 +98,8 @@ describe("adaptive timing", () => {
 
     await pressControl("switch", /Adaptive timing/);
 
-    expect(screen.getByLabelText("10:37, In 3 h, You usually answer around 10:40")).toBeOnTheScreen();
+    expect(
+      screen.getByLabelText("10:37, In 3 h, You usually answer around 10:40"),
+    ).toBeOnTheScreen();
   });
 });

@@ -89,7 +89,8 @@ describe("planCalls, for any valid settings, zone and date", () => {
       const windowMinutes = (schedule.endMinute - schedule.startMinute + 1440) % 1440;
       const outsideCalls = calls.filter(({ scheduledAt }) => {
         const minute = getMinuteOfDay(scheduledAt);
-        const weekday = (new Date(scheduledAt).getDay() + (minute < schedule.startMinute ? 6 : 0)) % 7;
+        const weekday =
+          (new Date(scheduledAt).getDay() + (minute < schedule.startMinute ? 6 : 0)) % 7;
         const isInHours = (minute - schedule.startMinute + 1440) % 1440 < windowMinutes;
         return !isInHours || !schedule.weekdays.includes(weekday);
       });
@@ -124,7 +125,12 @@ describe("planCalls, for any valid settings, zone and date", () => {
 
 it.each(TIME_ZONES)("keeps slots inside the hours on each day of a year in %s", (timeZone) => {
   setTimeZone(timeZone);
-  const schedule = { startMinute: 1380, endMinute: 240, perDay: 12, weekdays: [0, 1, 2, 3, 4, 5, 6] };
+  const schedule = {
+    startMinute: 1380,
+    endMinute: 240,
+    perDay: 12,
+    weekdays: [0, 1, 2, 3, 4, 5, 6],
+  };
   const rules = { schedule, installId: "a", answerMinutes: [] };
 
   const minutes = Array.from({ length: 365 }, (_, index) => shiftDay(YEAR_START, index))

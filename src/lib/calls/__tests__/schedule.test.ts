@@ -20,7 +20,9 @@ describe("getScheduleError", () => {
   });
 
   it("refuses a schedule without a weekday", () => {
-    expect(getScheduleError({ ...DEFAULT_SCHEDULE, weekdays: [] })).toBe("Choose at least one day.");
+    expect(getScheduleError({ ...DEFAULT_SCHEDULE, weekdays: [] })).toBe(
+      "Choose at least one day.",
+    );
   });
 });
 

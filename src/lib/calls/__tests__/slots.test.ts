@@ -52,7 +52,11 @@ describe("getSlots across daylight saving", () => {
   });
 
   it("has fewer slots if the lost hour leaves no room for all", () => {
-    const baseTimes = getBaseTimes("2027-03-28", { ...sundayNight, startMinute: 100, endMinute: 180 });
+    const baseTimes = getBaseTimes("2027-03-28", {
+      ...sundayNight,
+      startMinute: 100,
+      endMinute: 180,
+    });
 
     expect(baseTimes).toEqual(["01:50"]);
   });

@@ -110,7 +110,9 @@ describe("events", () => {
 
   it("keeps the background handler open until the listener has finished", async () => {
     const steps: string[] = [];
-    const { emit } = subscribe(jest.fn(() => flushPromises().then(() => void steps.push("stored"))));
+    const { emit } = subscribe(
+      jest.fn(() => flushPromises().then(() => void steps.push("stored"))),
+    );
 
     await emit({ type: EventType.PRESS, detail: { notification } });
     steps.push("returned");
@@ -170,7 +172,8 @@ if (Platform.OS === "android") {
   it("creates a channel for each sound and a silent one", async () => {
     await scheduleCall();
 
-    const channels: { id: string; sound?: string }[] = notifeeModule.createChannels.mock.calls[0][0];
+    const channels: { id: string; sound?: string }[] =
+      notifeeModule.createChannels.mock.calls[0][0];
     expect(channels.map(({ id, sound }) => [id, sound])).toEqual([
       ["calls-sleepyPurr-v1", "sleepy_purr"],
       ["calls-softPurr-v1", "soft_purr"],

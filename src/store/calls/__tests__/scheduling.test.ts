@@ -152,7 +152,9 @@ describe("reconciling", () => {
     store.dispatch(updateCat({ name: "Tofu" }));
     await flushPromises();
 
-    expect(new Set(services.push.getScheduled().map(({ title }) => title))).toEqual(new Set(["Tofu"]));
+    expect(new Set(services.push.getScheduled().map(({ title }) => title))).toEqual(
+      new Set(["Tofu"]),
+    );
   });
 
   it("removes pending and displayed notifications when data is erased", async () => {
