@@ -1,4 +1,3 @@
-/* global self */
 // Routes a click on a call to the running window. See src/services/web/browserNotifications.ts.
 
 const REPLY_TIMEOUT_MS = 2000;

@@ -1,4 +1,4 @@
-import { createSelector } from "@reduxjs/toolkit";
+import { createSelectorCreator, lruMemoize } from "@reduxjs/toolkit";
 
 import { MINUTE_MS } from "@/src/constants/time";
 import { getRecentAnswerMinutes } from "@/src/lib/calls/adaptiveTiming";
@@ -18,6 +18,9 @@ import type { RootState } from "@/src/store/types";
 /** Covers a late start of the track and the purr that fades out after Wind down. */
 const SESSION_MARGIN_MS = 2 * MINUTE_MS;
 
+/** The default cache would keep a result for each value of `selectNow`. */
+const createTimeSelector = createSelectorCreator(lruMemoize);
+
 function selectCalls(state: RootState): Call[] {
   return state.calls.items;
 }
@@ -31,12 +34,12 @@ export function selectIsPermissionMissing({ delivery: { permission } }: RootStat
 }
 
 /** The day whose calls are "today's": the previous one while its window is still open. */
-export const selectCallDay = createSelector(
+export const selectCallDay = createTimeSelector(
   [selectCallSettings, selectNow, (state: RootState) => state.environment.timeZone],
   (settings, now) => getCallDay(settings, now),
 );
 
-export const selectSlotRules = createSelector(
+export const selectSlotRules = createTimeSelector(
   [selectCallSettings, selectCalls, selectNow, (state: RootState) => state.install?.id ?? ""],
   (settings, calls, now, installId): SlotRules => ({
     schedule: settings,
@@ -46,13 +49,13 @@ export const selectSlotRules = createSelector(
 );
 
 /** The times of the calls that will fire, in ascending order. */
-export const selectUpcomingCallTimes = createSelector(
+export const selectUpcomingCallTimes = createTimeSelector(
   [selectCalls, selectNow],
   (calls, now) => calls.filter((call) => isUpcoming(call, now)).map((call) => call.scheduledAt),
   { memoizeOptions: { resultEqualityCheck: hasSameItems } },
 );
 
-export const selectToday = createSelector(
+export const selectToday = createTimeSelector(
   [
     selectCalls,
     selectSlotRules,

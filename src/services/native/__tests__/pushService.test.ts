@@ -1,6 +1,6 @@
+// Notifee reads its native module when it is imported, so this import comes first.
 import { createSettings, notifeeModule } from "@/test/notifeeModule";
 
-// eslint-disable-next-line import/order -- Notifee reads its native module when it is imported.
 import notifee, { AlarmType, type Event, EventType } from "@notifee/react-native";
 import { AppState, Platform } from "react-native";
 
