@@ -6,7 +6,7 @@ export type PushPermission = "granted" | "denied" | "undetermined" | "unsupporte
 /** A system setting that stops, mutes or delays calls although permission is granted. */
 export type DeliveryIssue = "channelBlocked" | "soundOff" | "inexactAlarms" | "batteryRestricted";
 
-export interface PendingNotification {
+interface PendingNotification {
   id: string;
   /** `null` if the service cannot confirm that the notification will fire as it was scheduled. */
   fingerprint: string | null;

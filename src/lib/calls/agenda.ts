@@ -5,7 +5,7 @@ import { getCallDayRange, isInRange } from "./callWindow";
 import { getSlots, type SlotRules } from "./slots";
 
 /** Why the remaining slots of a day have no calls. */
-export type Suspension = "paused" | "off";
+type Suspension = "paused" | "off";
 
 export type AgendaStatus = CallState | Suspension | "earlier";
 

@@ -7,12 +7,16 @@ import { runWithStorage } from "@/src/store/lifecycle/thunks";
 import { selectCatName } from "@/src/store/selectors/common";
 import { selectCallSettings } from "@/src/store/selectors/effectiveSettings";
 import { selectSessionEndTime } from "@/src/store/session/selectors";
-import { sessionDismissed, sessionEnded } from "@/src/store/slices/activeSessionSlice";
+import {
+  sessionDismissed,
+  sessionEnded,
+  sessionStarted,
+} from "@/src/store/slices/activeSessionSlice";
 import type { ListenerContext, RootState } from "@/src/store/types";
 
 import { NOTIFICATION_QUEUE, reconcileSchedule } from "./reconcileSchedule";
-import { handlePushEvent } from "./responses";
-import { selectCallDay } from "./selectors";
+import { answerCall, handlePushEvent } from "./responses";
+import { selectCallDay, selectToday } from "./selectors";
 import { markHeldCalls, reloadStaleTimeZone } from "./thunks";
 
 /** iOS reports the tap that opened the app one second late. A reload before then would lose it. */
@@ -33,7 +37,7 @@ function getPlanInputs(state: RootState): unknown[] {
 }
 
 export function startCallListeners(context: ListenerContext): void {
-  const { dispatch, getTaskQueue, startListening } = context;
+  const { dispatch, getState, getTaskQueue, startListening } = context;
   const { clock, push } = context.services;
 
   // If storage cannot be read, the event is dropped and the storage error screen shows.
@@ -51,6 +55,18 @@ export function startCallListeners(context: ListenerContext): void {
       previousState.storage.isLoaded &&
       !hasSameItems(getPlanInputs(previousState), getPlanInputs(state)),
     effect: () => dispatch(reconcileSchedule()),
+  });
+
+  // A user who hears a call can open the app by its icon and start the breaths there.
+  startListening({
+    actionCreator: sessionStarted,
+    async effect({ payload: { source, patternId } }) {
+      const { deliveredCall } = selectToday(getState());
+      const isPatternTrial = patternId === null;
+      if (deliveredCall && source !== "call" && !isPatternTrial) {
+        await dispatch(answerCall(deliveredCall.id));
+      }
+    },
   });
 
   startListening({

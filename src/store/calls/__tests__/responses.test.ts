@@ -73,6 +73,16 @@ describe("a tap", () => {
   });
 });
 
+it("answers a delivered call when a session is started from Home", async () => {
+  const app = await deliverFirstCall();
+
+  app.store.dispatch(startSession({ kind: "threeBreaths", source: "home" }));
+  await flushPromises();
+
+  expect(getTodayEntries(app)[0]).toBe("09:58 answered");
+  expect(app.services.push.getDisplayed()).toEqual([]);
+});
+
 describe("a snooze", () => {
   it("adds one call 10 minutes later, also when it is reported twice", async () => {
     const app = await deliverFirstCall();
