@@ -34,7 +34,7 @@ export function DeletePatternButton({ pattern, onDeleted }: DeletePatternButtonP
         <Dialog
           title={`Delete ${pattern.name}?`}
           message="The sessions that you did with it stay in your Journey."
-          confirm={{ label: "Delete", onPress: handleConfirm }}
+          confirm={{ label: "Delete", variant: "destructive", onPress: handleConfirm }}
           onDismiss={() => setIsConfirming(false)}
         />
       )}

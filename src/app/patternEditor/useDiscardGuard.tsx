@@ -33,7 +33,11 @@ export function useDiscardGuard(hasChanges: boolean): DiscardGuard {
       <Dialog
         title="Discard your changes?"
         message="This pattern has changes that aren't saved."
-        confirm={{ label: "Discard", onPress: () => discardChanges(blockedAction) }}
+        confirm={{
+          label: "Discard",
+          variant: "destructive",
+          onPress: () => discardChanges(blockedAction),
+        }}
         dismissLabel="Keep editing"
         onDismiss={() => setBlockedAction(null)}
       />

@@ -3,12 +3,9 @@ import { screen, userEvent } from "@testing-library/react-native";
 import { type Entitlement, NO_ENTITLEMENT } from "@/src/lib/records/entitlement";
 import { selectActiveSession } from "@/src/store/session/selectors";
 import { createPattern } from "@/test/fixtures";
+import { pressButton } from "@/test/onboardingSteps";
 import { renderApp } from "@/test/renderApp";
 import { createOnboardedState, LIFETIME_ENTITLEMENT } from "@/test/storedState";
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole("button", { name }));
-}
 
 async function openEditor(buttonName: string, entitlement: Entitlement = LIFETIME_ENTITLEMENT) {
   const patterns = [createPattern({ name: "Slow tide", inhale: 2, hold: 0, exhale: 10, hold2: 1 })];
@@ -58,6 +55,16 @@ it("tries the unsaved durations, on the free tier too", async () => {
     exhale: 10,
     hold2: 1,
   });
+});
+
+it("returns to the unsaved form after a trial", async () => {
+  await openEditor("New pattern");
+  await userEvent.paste(screen.getByLabelText("Pattern name"), "Low tide");
+
+  await pressButton("Try it");
+  await pressButton("End");
+
+  expect(await screen.findByLabelText("Pattern name")).toHaveDisplayValue("Low tide");
 });
 
 it("keeps the typed name when the user answers Keep editing", async () => {

@@ -3,11 +3,8 @@ import { act, screen, userEvent } from "@testing-library/react-native";
 import { createFakeBilling, type FakeStoreMode } from "@/dev/fakeBilling";
 import { flushPromises } from "@/test/createTestStore";
 import { createFakeClock } from "@/test/fakes/fakeClock";
+import { pressButton } from "@/test/onboardingSteps";
 import { renderApp } from "@/test/renderApp";
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole("button", { name }));
-}
 
 async function openPaywall(mode: FakeStoreMode = "online", { hasStore = true } = {}) {
   const billing = { ...createFakeBilling(createFakeClock()), hasStore };
