@@ -1,4 +1,4 @@
-import { ApiError, type ApiErrorCode } from "@/src/services/apiService";
+import { ApiError, type ApiErrorCode, type ApiSchemas } from "@/src/services/apiService";
 import type { StoredState } from "@/src/store/persistence/storedState";
 import { flushStorage } from "@/src/store/persistence/thunks";
 import { acceptInvitation, redeemLinkCode, turnSyncOn } from "@/src/store/sync/joinGroup";
@@ -8,6 +8,7 @@ import { createTestStore, flushPromises } from "./createTestStore";
 import { createFakeApi } from "./fakes/fakeApi";
 import { createFakeServer } from "./fakes/fakeServer";
 import { createFakeStorage } from "./fakes/fakeStorage";
+import { createSession, TEST_START_TIME } from "./fixtures";
 import { createOnboardedState } from "./storedState";
 
 export type TestDevice = Awaited<ReturnType<typeof createTestStore>>;
@@ -72,4 +73,23 @@ export function goOnline({ services }: TestDevice) {
   services.api.setInterceptor(null);
   services.network.setOnline(true);
   return flushPromises();
+}
+
+export function createHistory(length: number) {
+  return Array.from({ length }, (_, index) => ({
+    session: createSession({ startedAt: TEST_START_TIME + index * 1000 }),
+    feeling: null,
+  }));
+}
+
+/** Rejects each push for which `isRejected` is true. */
+export function rejectPushes(
+  { services }: TestDevice,
+  error: ApiError,
+  isRejected: (records: ApiSchemas["RecordSet"]) => boolean,
+) {
+  services.api.setInterceptor(({ name, parameters }, send) => {
+    const body = parameters[1] as ApiSchemas["PushRequest"];
+    return name === "pushRecords" && isRejected(body.records) ? Promise.reject(error) : send();
+  });
 }

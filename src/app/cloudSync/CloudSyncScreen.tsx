@@ -28,6 +28,17 @@ export default function CloudSyncScreen(): ReactNode {
 
   if (!api.isConfigured) return <SyncUnavailable onBack={navigation.goBack} />;
 
+  const enterCodeCard = (
+    <ListCard>
+      <ListRow
+        icon={linkVariantIcon}
+        title="Enter a code"
+        description="Bring your cat from another device"
+        onPress={() => navigation.navigate("LinkDevice")}
+      />
+    </ListCard>
+  );
+
   // The keys discard the previous group's code and devices after the device joins another one.
   return (
     <Screen title="Cloud sync" onBack={navigation.goBack} hasColumns>
@@ -39,20 +50,13 @@ export default function CloudSyncScreen(): ReactNode {
           <>
             <SyncSwitchCard />
             <SyncNotices />
-            {membership?.isOn && <LinkCodeCard key={membership.deviceId} />}
+            {membership?.isOn ? <LinkCodeCard key={membership.deviceId} /> : enterCodeCard}
           </>
         }
         second={
           <>
             {membership?.isOn ? <DeviceList key={membership.deviceId} /> : <SyncScopeCard />}
-            <ListCard>
-              <ListRow
-                icon={linkVariantIcon}
-                title="Enter a code"
-                description="Bring your cat from another device"
-                onPress={() => navigation.navigate("LinkDevice")}
-              />
-            </ListCard>
+            {membership?.isOn && enterCodeCard}
             {membership && <LeaveButtons />}
           </>
         }

@@ -33,7 +33,12 @@ export function ConfirmationDialog(props: ConfirmationDialogProps): ReactNode {
     <Dialog
       title={title}
       message={message}
-      confirm={{ label: confirmLabel, isBusy, onPress: () => runAction(sendRequest) }}
+      confirm={{
+        label: confirmLabel,
+        variant: "destructive",
+        isBusy,
+        onPress: () => runAction(sendRequest),
+      }}
       onDismiss={() => !isBusy && onClose()}
     >
       <ErrorNotice message={errorMessage} />

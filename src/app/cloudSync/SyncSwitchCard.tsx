@@ -28,7 +28,7 @@ function selectDescription(state: RootState): string {
   if (phase === "off") {
     return selectMembership(state)
       ? "Your cloud copy is kept until you delete it"
-      : "Your cat lives only on this device";
+      : "Nothing is being copied";
   }
   if (phase !== "paused") return selectSyncStatusText(state);
   const lastSyncText = selectLastSyncText(state);

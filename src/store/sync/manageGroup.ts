@@ -41,7 +41,11 @@ export function loadDevices(): AppThunk<Promise<LinkedDevice[]>> {
 
 export function unlinkOtherDevice(deviceId: string): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    await dispatch(sendWithToken((api, token) => api.unlinkDevice(token, deviceId)));
+    try {
+      await dispatch(sendWithToken((api, token) => api.unlinkDevice(token, deviceId)));
+    } catch (error) {
+      if (!hasErrorCode(error, "notFound")) throw error;
+    }
     const { devices } = getState().syncStatus;
     if (devices) dispatch(devicesLoaded(devices.filter(({ id }) => id !== deviceId)));
   };
