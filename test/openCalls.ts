@@ -7,7 +7,8 @@ export async function pressControl(
   role: "button" | "checkbox" | "radio" | "switch",
   name: string | RegExp,
 ) {
-  fireEvent.press(screen.getByRole(role, { name }));
+  const control = screen.getByRole(role, { name });
+  await act(async () => fireEvent.press(control));
   await act(flushPromises);
 }
 
