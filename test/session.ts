@@ -12,7 +12,10 @@ export const THREE_BREATHS: SessionRequest = { kind: "threeBreaths", source: "ho
 export const WIND_DOWN: SessionRequest = { kind: "windDown", source: "home" };
 
 export function createStateWithPreferences(preferences: Partial<Preferences>, state?: StoredState) {
-  return createOnboardedState({ preferences: { ...DEFAULT_PREFERENCES, ...preferences }, ...state });
+  return createOnboardedState({
+    preferences: { ...DEFAULT_PREFERENCES, ...preferences },
+    ...state,
+  });
 }
 
 /** Launches the store and starts a session whose track is playing at position 0. */

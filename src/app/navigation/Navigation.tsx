@@ -7,6 +7,7 @@ import {
 import { type ReactNode, useMemo, useState } from "react";
 import { useTheme } from "react-native-paper";
 
+import { ThreeBreathTrackPreparer } from "@/src/app/session/ThreeBreathTrackPreparer";
 import { useSessionNavigation } from "@/src/app/session/useSessionNavigation";
 import type { AppTheme } from "@/src/ui/styles/themes";
 
@@ -40,6 +41,7 @@ export function Navigation(): ReactNode {
       onReady={() => setIsReady(true)}
     >
       <RootNavigator />
+      <ThreeBreathTrackPreparer />
     </NavigationContainer>
   );
 }

@@ -9,6 +9,8 @@ import { toggleSessionPause } from "@/src/store/session/controls";
 import { leaveSession } from "@/src/store/session/finishSession";
 import { GAP, SCREEN_PADDING } from "@/src/ui/styles/layout";
 
+import { useIsShortWindow } from "./useIsShortWindow";
+
 interface KeyEvent {
   key: string;
   repeat: boolean;
@@ -18,15 +20,17 @@ interface KeyEvent {
 interface SessionOverlayProps {
   /** A new value takes the keyboard focus back, which a removed control would otherwise drop. */
   focusKey?: unknown;
-  /** Two children: the first stands at the top and the second at the bottom. */
+  /** At the top, or on the left in a short window. `children` are at the bottom, or on the right. */
+  header: ReactNode;
   children: ReactNode;
 }
 
 /** Fades in the text and controls over a scene, and handles Space and Escape on a desktop. */
-export function SessionOverlay({ focusKey, children }: SessionOverlayProps): ReactNode {
+export function SessionOverlay({ focusKey, header, children }: SessionOverlayProps): ReactNode {
   const dispatch = useAppDispatch();
   const { device } = useServices();
   const insets = useSafeAreaInsets();
+  const isShort = useIsShortWindow();
   const viewRef = useRef<View>(null);
   const hasKeyboard = device.platform === "web";
 
@@ -51,8 +55,12 @@ export function SessionOverlay({ focusKey, children }: SessionOverlayProps): Rea
   return (
     <View ref={viewRef} style={[StyleSheet.absoluteFill, styles.focusTarget]} {...keyboardProps}>
       <Animated.View style={animations.fadeIn}>
-        <ScrollView alwaysBounceVertical={false} contentContainerStyle={[styles.content, padding]}>
-          {children}
+        <ScrollView
+          alwaysBounceVertical={false}
+          contentContainerStyle={[styles.content, isShort && styles.shortContent, padding]}
+        >
+          <View style={isShort && styles.side}>{header}</View>
+          <View style={[styles.footer, isShort && styles.side]}>{children}</View>
         </ScrollView>
       </Animated.View>
     </View>
@@ -65,5 +73,8 @@ const animations = css.create({
 
 const styles = StyleSheet.create({
   focusTarget: { outlineStyle: "solid", outlineWidth: 0 },
-  content: { flexGrow: 1, alignItems: "center", justifyContent: "space-between", gap: GAP },
+  content: { flexGrow: 1, justifyContent: "space-between", gap: GAP },
+  shortContent: { flexDirection: "row" },
+  side: { width: "38%" },
+  footer: { alignItems: "center", justifyContent: "flex-end" },
 });

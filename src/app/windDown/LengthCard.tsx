@@ -70,7 +70,7 @@ export function LengthCard(): ReactNode {
       <ListCard>
         <ListRow
           title={`Length: ${minutes} min`}
-          description={`Choose from ${MIN_WIND_DOWN_MINUTES} to ${MAX_WIND_DOWN_MINUTES} with Plus`}
+          description={`Or choose ${MIN_WIND_DOWN_MINUTES} to ${MAX_WIND_DOWN_MINUTES} min`}
           trailing={<PlusBadge />}
           onPress={() => navigation.navigate("Paywall")}
         />

@@ -28,7 +28,7 @@ export function WindDownOptions(): ReactNode {
         <SwitchRow
           title={`${catName} purrs along`}
           description={
-            isPlus ? "And fades out for a minute after" : "With Plus, it fades out after"
+            isPlus ? "Fades out for a minute afterwards" : "With Plus, it fades out afterwards"
           }
           isOn={hasPurr}
           onChange={(windDownPurr) => dispatch(preferencesChanged({ windDownPurr }))}

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useTrackPreparation } from "@/src/app/session/useTrackPreparation";
 import { Room } from "@/src/components/artwork/Room";
+import { RoomSheet } from "@/src/components/artwork/RoomSheet";
 import { Button } from "@/src/components/Button";
 import { DarkTheme } from "@/src/components/DarkTheme";
 import { IconButton } from "@/src/components/IconButton";
@@ -15,9 +16,11 @@ import { selectAppearance } from "@/src/store/selectors/effectiveSettings";
 import { selectWindDownPlan } from "@/src/store/session/selectors";
 import { startSession } from "@/src/store/session/startSession";
 import { DARK_COLORS } from "@/src/ui/styles/colors";
-import { COLUMN_MAX_WIDTH, GAP, RADIUS, SCREEN_PADDING, SMALL_GAP } from "@/src/ui/styles/layout";
+import { COLUMN_MAX_WIDTH, GAP, SCREEN_PADDING, SMALL_GAP } from "@/src/ui/styles/layout";
 
 import { WindDownOptions } from "./WindDownOptions";
+
+const MIN_ROOM_HEIGHT = 210;
 
 export default function WindDownScreen(): ReactNode {
   const dispatch = useAppDispatch();
@@ -60,14 +63,16 @@ export default function WindDownScreen(): ReactNode {
           </>
         ) : (
           <>
-            <ScrollView bounces={false} contentContainerStyle={styles.scrollContent}>
-              <Room appearance={appearance} isNight style={styles.room} />
-              <View style={styles.sheet}>
-                <View style={styles.column}>
-                  <WindDownOptions />
-                </View>
+            <RoomSheet
+              appearance={appearance}
+              isNight
+              header={null}
+              minSceneHeight={MIN_ROOM_HEIGHT}
+            >
+              <View style={[styles.column, styles.options]}>
+                <WindDownOptions />
               </View>
-            </ScrollView>
+            </RoomSheet>
             <View style={[styles.column, styles.footer, bottomPadding]}>{beginButton}</View>
           </>
         )}
@@ -82,16 +87,7 @@ const styles = StyleSheet.create({
   close: { position: "absolute", zIndex: 1 },
   panel: { flexGrow: 0, width: 440 },
   panelContent: { flexGrow: 1, justifyContent: "center", gap: 16, padding: 32 },
-  scrollContent: { flexGrow: 1 },
-  room: { flexGrow: 1, minHeight: 240 },
-  sheet: {
-    marginTop: -RADIUS.sheet,
-    paddingTop: SCREEN_PADDING,
-    paddingBottom: 4,
-    borderTopLeftRadius: RADIUS.sheet,
-    borderTopRightRadius: RADIUS.sheet,
-    backgroundColor: DARK_COLORS.background,
-  },
+  options: { paddingTop: SCREEN_PADDING, paddingBottom: 4 },
   column: {
     width: "100%",
     maxWidth: COLUMN_MAX_WIDTH,

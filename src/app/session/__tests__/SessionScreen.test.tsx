@@ -71,7 +71,9 @@ describe("Session", () => {
 
     // Pausing stops the animation at the position that it was given.
     pressButton("Pause");
-    await act(() => new Promise(requestAnimationFrame).then(() => new Promise(requestAnimationFrame)));
+    await act(() =>
+      new Promise(requestAnimationFrame).then(() => new Promise(requestAnimationFrame)),
+    );
     const glow = screen.getByTestId("glow", { includeHiddenElements: true });
     expect(getAnimatedStyle(glow).transform).toContainEqual({ scale: expect.closeTo(1.0905, 3) });
   });

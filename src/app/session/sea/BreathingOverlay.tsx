@@ -29,22 +29,28 @@ export function BreathingOverlay({ session, phase, position }: BreathingOverlayP
   const title = patternName ?? getSessionTitle(session);
   const breathNumber = Math.min(phase.breathIndex + 1, plan.breathCount);
 
+  const header = (
+    <SkyText
+      clearHeight={quickPreset ? 226 : 206}
+      header={<BreathProgress plan={plan} position={position} />}
+    >
+      <PhaseLabel
+        session={session}
+        phaseName={phase.name}
+        position={position}
+        color={DARK_COLORS.onSurface}
+      />
+      <Text isCentered>{`${title} · breath ${breathNumber} of ${plan.breathCount}`}</Text>
+      {quickPreset && (
+        <Text variant="small" color="onPrimaryContainer" isCentered>
+          {QUICK_PRESETS[quickPreset].guidance}
+        </Text>
+      )}
+    </SkyText>
+  );
+
   return (
-    <SessionOverlay>
-      <SkyText clearHeight={226} header={<BreathProgress plan={plan} position={position} />}>
-        <PhaseLabel
-          session={session}
-          phaseName={phase.name}
-          position={position}
-          color={DARK_COLORS.onSurface}
-        />
-        <Text isCentered>{`${title} · breath ${breathNumber} of ${plan.breathCount}`}</Text>
-        {quickPreset && (
-          <Text variant="small" color="onPrimaryContainer" isCentered>
-            {QUICK_PRESETS[quickPreset].guidance}
-          </Text>
-        )}
-      </SkyText>
+    <SessionOverlay header={header}>
       <SessionControls session={session} color={DARK_COLORS.onSurface} />
     </SessionOverlay>
   );

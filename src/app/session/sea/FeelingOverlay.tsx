@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { clamp } from "react-native-reanimated";
 
 import { SessionOverlay } from "@/src/app/session/SessionOverlay";
 import { CatFace } from "@/src/components/artwork/CatFace";
@@ -22,21 +23,30 @@ const FEELING_LABELS: Record<FeelingValue, string> = {
   softer: "Softer",
 };
 const FACE_HEIGHT_SHARE = 0.1;
+const MIN_FACE_SIZE = 60;
+const MAX_FACE_SIZE = 92;
 
 export function FeelingOverlay(): ReactNode {
   const dispatch = useAppDispatch();
   const catName = useAppSelector(selectCatName);
   const { breed } = useAppSelector(selectAppearance);
-  const faceSize = Math.round(useWindowDimensions().height * FACE_HEIGHT_SHARE);
+  const faceSize = clamp(
+    useWindowDimensions().height * FACE_HEIGHT_SHARE,
+    MIN_FACE_SIZE,
+    MAX_FACE_SIZE,
+  );
+
+  const header = (
+    <SkyText clearHeight={160}>
+      <Text role="heading" variant="title" isCentered>
+        {QUESTION}
+      </Text>
+      <Text isCentered>{`Any answer is fine with ${catName}.`}</Text>
+    </SkyText>
+  );
 
   return (
-    <SessionOverlay>
-      <SkyText clearHeight={160}>
-        <Text role="heading" variant="title" isCentered>
-          {QUESTION}
-        </Text>
-        <Text isCentered>{`Any answer is fine with ${catName}.`}</Text>
-      </SkyText>
+    <SessionOverlay header={header}>
       <View style={styles.answers}>
         <View role="group" aria-label={QUESTION} style={styles.row}>
           {FEELING_VALUES.map((value) => (

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useIsShortWindow } from "@/src/app/session/useIsShortWindow";
 import { DARK_COLORS } from "@/src/ui/styles/colors";
 import { GAP, RADIUS } from "@/src/ui/styles/layout";
 
@@ -23,7 +24,8 @@ export function SkyText({ clearHeight, header, children }: SkyTextProps): ReactN
   const insets = useSafeAreaInsets();
   const { top, scale } = getSeaLayout(width, height);
   const minHeight = top + clearHeight * scale - insets.top - GAP * 2;
-  const hasBacking = height / fontScale < MIN_HEIGHT_WITHOUT_BACKING;
+  const isBesideGlow = useIsShortWindow();
+  const hasBacking = !isBesideGlow && height / fontScale < MIN_HEIGHT_WITHOUT_BACKING;
 
   return (
     <View style={[styles.sky, { minHeight }]}>
@@ -35,7 +37,6 @@ export function SkyText({ clearHeight, header, children }: SkyTextProps): ReactN
 
 const styles = StyleSheet.create({
   sky: {
-    alignSelf: "stretch",
     alignItems: "center",
     justifyContent: "space-between",
     gap: GAP,

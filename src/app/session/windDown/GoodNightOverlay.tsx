@@ -15,14 +15,17 @@ export function GoodNightOverlay(): ReactNode {
   const dispatch = useAppDispatch();
   const catName = useAppSelector(selectCatName);
 
+  const header = (
+    <View style={styles.texts}>
+      <WindDownText role="heading" variant="phase">
+        Good night
+      </WindDownText>
+      <WindDownText>{`${catName} is fast asleep.`}</WindDownText>
+    </View>
+  );
+
   return (
-    <SessionOverlay>
-      <View style={styles.texts}>
-        <WindDownText role="heading" variant="phase">
-          Good night
-        </WindDownText>
-        <WindDownText>{`${catName} is fast asleep.`}</WindDownText>
-      </View>
+    <SessionOverlay header={header}>
       <Touchable label="Done" onPress={() => dispatch(leaveSession())} style={styles.done}>
         <WindDownText variant="bodyBold">Done</WindDownText>
       </Touchable>

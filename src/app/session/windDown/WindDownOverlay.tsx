@@ -30,19 +30,22 @@ export function WindDownOverlay(props: WindDownOverlayProps): ReactNode {
   const tap = Gesture.Tap().enabled(!areVisible).runOnJS(true).onStart(show).withTestId("tap");
   const labelStyle = useAnimatedStyle(() => ({ opacity: areVisible ? 1 : 1 - dimLevel.get() }));
 
+  const header = (
+    <Animated.View style={[styles.label, labelStyle]}>
+      <PhaseLabel
+        session={session}
+        phaseName={phase.name}
+        position={position}
+        color={WIND_DOWN_COLORS.text}
+      />
+    </Animated.View>
+  );
+
   return (
     <GestureHandlerRootView style={StyleSheet.absoluteFill}>
       <GestureDetector gesture={tap}>
         <View collapsable={false} style={StyleSheet.absoluteFill}>
-          <SessionOverlay focusKey={areVisible}>
-            <Animated.View style={[styles.label, labelStyle]}>
-              <PhaseLabel
-                session={session}
-                phaseName={phase.name}
-                position={position}
-                color={WIND_DOWN_COLORS.text}
-              />
-            </Animated.View>
+          <SessionOverlay focusKey={areVisible} header={header}>
             <View style={areVisible && styles.footerWithControls}>
               <WindDownText variant="letter" style={styles.remainingTime}>
                 {formatRemainingTime(session.plan, phase.breathIndex)}

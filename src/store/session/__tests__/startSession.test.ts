@@ -76,15 +76,18 @@ describe("startSession", () => {
     ["cantSleep", FOUR_SEVEN_EIGHT.id, 57],
     ["screenBreak", LONG_EXHALE.id, 30],
     ["betweenTasks", LONG_EXHALE.id, 30],
-  ] as const)("saves the quick session %s with its own pattern", async (quickPreset, patternId, durationSec) => {
-    const state = createStateWithPreferences({ patternId: FOUR_SEVEN_EIGHT.id });
-    const request = { kind: "quick", source: "shortcut", quickPreset } as const;
-    const { store, audio } = await createStoreInSession(request, { state });
+  ] as const)(
+    "saves the quick session %s with its own pattern",
+    async (quickPreset, patternId, durationSec) => {
+      const state = createStateWithPreferences({ patternId: FOUR_SEVEN_EIGHT.id });
+      const request = { kind: "quick", source: "shortcut", quickPreset } as const;
+      const { store, audio } = await createStoreInSession(request, { state });
 
-    audio.advancePlayback(60_000);
+      audio.advancePlayback(60_000);
 
-    expect(getSavedSessions(store)).toMatchObject([{ ...request, patternId, durationSec }]);
-  });
+      expect(getSavedSessions(store)).toMatchObject([{ ...request, patternId, durationSec }]);
+    },
+  );
 });
 
 describe("startPatternTrial", () => {

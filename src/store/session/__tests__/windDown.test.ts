@@ -18,7 +18,10 @@ const EXPIRED_ENTITLEMENT: Entitlement = {
   expiresAt: TEST_START_TIME - 1,
 };
 
-function createStoreInWindDown(preferences: Partial<Preferences>, entitlement = LIFETIME_ENTITLEMENT) {
+function createStoreInWindDown(
+  preferences: Partial<Preferences>,
+  entitlement = LIFETIME_ENTITLEMENT,
+) {
   const state = createStateWithPreferences(preferences, { entitlement });
   return createStoreInSession(WIND_DOWN, { state });
 }
@@ -75,7 +78,11 @@ describe("Wind down", () => {
 
 describe.each([
   ["free", NO_ENTITLEMENT, { durationSec: 300, sources: ["track"], purrFadeOutSeconds: 0 }],
-  ["Plus", LIFETIME_ENTITLEMENT, { durationSec: 180, sources: ["track", "rain"], purrFadeOutSeconds: 60 }],
+  [
+    "Plus",
+    LIFETIME_ENTITLEMENT,
+    { durationSec: 180, sources: ["track", "rain"], purrFadeOutSeconds: 60 },
+  ],
   ["expired", EXPIRED_ENTITLEMENT, { durationSec: 300, sources: ["track"], purrFadeOutSeconds: 0 }],
 ])("Wind down, %s, with 3 minutes, rain and the purr stored", (_tier, entitlement, expected) => {
   const preferences = { windDownMin: 3, ambientSound: "rain", windDownPurr: true } as const;
