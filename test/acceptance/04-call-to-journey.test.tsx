@@ -1,7 +1,7 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { fireNextCall } from "@/test/calls";
-import { flushPromises } from "@/test/createTestStore";
+import { pressControl } from "@/test/pressControl";
 import { renderApp } from "@/test/renderApp";
 import { playSeconds } from "@/test/renderSession";
 import { getSavedSessions } from "@/test/session";
@@ -16,9 +16,8 @@ it("acceptance check 4: a call leads through three breaths and Softer to the Jou
   expect(screen.getByText("Long exhale · breath 3 of 3")).toBeOnTheScreen();
 
   playSeconds(app.services, 1);
-  fireEvent.press(screen.getByRole("button", { name: "Softer" }));
-  await act(flushPromises);
-  fireEvent.press(screen.getByRole("tab", { name: "Journey" }));
+  await pressControl("Softer");
+  await pressControl("Journey", "tab");
 
   expect(await screen.findByRole("img", { name: "1 softer" })).toBeOnTheScreen();
   expect(getSavedSessions(app.store)).toMatchObject([{ source: "call", callId, durationSec: 30 }]);

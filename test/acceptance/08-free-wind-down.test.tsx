@@ -1,7 +1,7 @@
-import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { getAnimatedStyle } from "react-native-reanimated";
 
-import { flushPromises } from "@/test/createTestStore";
+import { pressControl } from "@/test/pressControl";
 import { renderApp } from "@/test/renderApp";
 import { playSeconds } from "@/test/renderSession";
 import { getSavedSessions } from "@/test/session";
@@ -12,12 +12,11 @@ function getDimOpacity() {
 
 it("acceptance check 8: a free Wind down lasts 5 minutes, dims and ends by itself", async () => {
   const { store, services } = await renderApp();
-  fireEvent.press(screen.getByRole("button", { name: /^Wind down/ }));
+  await pressControl(/^Wind down/);
   expect(await screen.findByText("Length: 5 min")).toBeOnTheScreen();
   expect(screen.queryByLabelText("Length")).toBeNull();
 
-  fireEvent.press(screen.getByRole("button", { name: "Begin" }));
-  await act(flushPromises);
+  await pressControl("Begin");
   expect(await screen.findByText("5 minutes left")).toBeOnTheScreen();
   expect(getDimOpacity()).toBeLessThan(0.5);
 

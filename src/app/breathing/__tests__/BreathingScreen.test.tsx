@@ -1,12 +1,13 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { BOX_BREATHING } from "@/src/constants/patterns";
+import { pressControl } from "@/test/pressControl";
 import { renderApp } from "@/test/renderApp";
 
 async function renderBreathing() {
   const app = await renderApp();
-  fireEvent.press(screen.getByRole("tab", { name: "Me" }));
-  fireEvent.press(await screen.findByRole("button", { name: /^Breathing/ }));
+  await pressControl("Me", "tab");
+  await pressControl(/^Breathing/);
   await screen.findByRole("radio", { name: "Long exhale, In 4, out 6", checked: true });
   return app;
 }

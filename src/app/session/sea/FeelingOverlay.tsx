@@ -1,5 +1,5 @@
-import type { ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { type ReactNode, useEffect } from "react";
+import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from "react-native";
 import { clamp } from "react-native-reanimated";
 
 import { SessionOverlay } from "@/src/app/session/SessionOverlay";
@@ -35,6 +35,8 @@ export function FeelingOverlay(): ReactNode {
     MIN_FACE_SIZE,
     MAX_FACE_SIZE,
   );
+
+  useEffect(() => AccessibilityInfo.announceForAccessibility(QUESTION), []);
 
   const header = (
     <SkyText clearHeight={160}>

@@ -27,7 +27,7 @@ export function WindDownOverlay(props: WindDownOverlayProps): ReactNode {
   const { session, phase, position, dimLevel } = props;
   const { areVisible, show } = useAutoHiddenControls(session.isPaused);
   // An active tap gesture would cancel the press of a visible button.
-  const tap = Gesture.Tap().enabled(!areVisible).runOnJS(true).onStart(show).withTestId("tap");
+  const tap = Gesture.Tap().enabled(!areVisible).runOnJS(true).onStart(show);
   const labelStyle = useAnimatedStyle(() => ({ opacity: areVisible ? 1 : 1 - dimLevel.get() }));
 
   const header = (

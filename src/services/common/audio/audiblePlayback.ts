@@ -39,16 +39,17 @@ export function createAudiblePlayback(
   uris: TrackUris,
   events: PlaybackEvents,
 ): Playback {
-  const { plan, lockScreen } = request;
+  const { plan } = request;
   const track = backend.createTrackPlayer(uris.track);
   const ambience = createAmbientPlayer(backend, request);
   let expectedState: "starting" | "playing" | "paused" = "paused";
   let hasFinished = false;
+  let hasLockScreenControls = false;
 
   function getProgress(): PlaybackProgress {
     if (hasFinished) return { position: getTrackSeconds(plan), isAdvancing: false };
     const { currentTime, playing } = track.currentStatus;
-    return { position: currentTime, isAdvancing: playing };
+    return { position: currentTime, isAdvancing: playing, isLoading: !playing && !track.paused };
   }
 
   function pause(): void {
@@ -79,19 +80,22 @@ export function createAudiblePlayback(
     events.onProgress();
   }
 
+  /** This also starts Android's foreground service. `isLiveStream` removes the seek bar. */
+  function showLockScreenControls(): void {
+    const { title, subtitle } = request.lockScreen;
+    const metadata = { title, artist: subtitle, artworkUrl: uris.artwork };
+    track.setActiveForLockScreen(true, metadata, { isLiveStream: true });
+    hasLockScreenControls = true;
+  }
+
   const subscription = track.addListener("playbackStatusUpdate", handleStatus);
-  // This also starts Android's foreground service. `isLiveStream` removes the seek bar.
-  track.setActiveForLockScreen(
-    true,
-    { title: lockScreen.title, artist: lockScreen.subtitle, artworkUrl: uris.artwork },
-    { isLiveStream: true },
-  );
 
   return {
     hasSound: true,
     getProgress,
     play() {
       expectedState = "starting";
+      if (!hasLockScreenControls) showLockScreenControls();
       track.play();
       ambience?.play();
     },

@@ -1,6 +1,8 @@
 export interface PlaybackProgress {
   position: number;
   isAdvancing: boolean;
+  /** The player has accepted `play` and waits for data. */
+  isLoading?: boolean;
 }
 
 /** The source of a session's position: the audio track, or a clock when audio has failed. */

@@ -78,7 +78,8 @@ export function startTrackRun(options: TrackRunOptions): TrackRun {
 
   /** A browser refuses to play without a gesture, so the first timeout waits for the user's Start. */
   function handleStartTimeout(): void {
-    if (playback?.getProgress().isAdvancing) return;
+    const progress = playback?.getProgress();
+    if (progress?.isAdvancing || progress?.isLoading) return;
     if (hasStartTimedOut) return continueSilently();
     hasStartTimedOut = true;
     pause();
