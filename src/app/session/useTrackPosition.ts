@@ -13,32 +13,28 @@ import type { ActiveSession } from "@/src/lib/breathing/activeSession";
 import { getTrackSeconds } from "@/src/lib/breathing/sessionPlan";
 
 /** Above the jitter of a player's reported position, and below what the eye notices. */
-const MAX_DRIFT_MS = 50;
+const MAX_DRIFT_SECONDS = 0.05;
 
 /**
  * Returns the track's position for the UI thread, where it advances on each frame without
  * JavaScript. It is set to the player's position whenever the two drift apart.
  */
 export function useTrackPosition(session: ActiveSession): SharedValue<number> {
-  const { audio, clock } = useServices();
+  const { audio } = useServices();
   const sharedPosition = useSharedValue(session.position);
   const endPosition = getTrackSeconds(session.plan);
 
   useEffect(() => {
-    // The monotonic time at which the running animation was at position 0.
-    let animationOrigin: number | null = null;
+    let isAnimating = false;
 
     const unsubscribe = audio.onTrackStatus(({ state, position }) => {
-      if (state !== "playing") {
-        animationOrigin = null;
-        sharedPosition.set(position);
-        return;
-      }
+      const isPlaying = state === "playing";
+      const isInSync = isAnimating && Math.abs(sharedPosition.get() - position) < MAX_DRIFT_SECONDS;
+      if (isPlaying && isInSync) return;
 
-      const origin = clock.getMonotonicTime() - position * SECOND_MS;
-      if (animationOrigin !== null && Math.abs(origin - animationOrigin) < MAX_DRIFT_MS) return;
-      animationOrigin = origin;
+      isAnimating = isPlaying;
       sharedPosition.set(position);
+      if (!isPlaying) return;
       sharedPosition.set(
         withTiming(endPosition, {
           duration: (endPosition - position) * SECOND_MS,
@@ -49,7 +45,7 @@ export function useTrackPosition(session: ActiveSession): SharedValue<number> {
     });
     audio.refreshTrackStatus();
     return unsubscribe;
-  }, [audio, clock, endPosition, sharedPosition]);
+  }, [audio, endPosition, sharedPosition]);
 
   return sharedPosition;
 }
