@@ -37,7 +37,7 @@ const LISTENER_STARTERS = [
 ];
 
 /** Redux Toolkit's development checks would traverse these on each action. */
-const LARGE_STATE_PATHS = ["history", "letters", "sync"];
+const LARGE_STATE_PATHS = ["calls", "history", "letters", "sync"];
 
 /** Creates the store, subscribes each feature to its services, and starts loading stored state. */
 export function createStore(services: Services): AppStore {

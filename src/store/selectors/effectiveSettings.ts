@@ -1,5 +1,5 @@
 /** The settings in force: the stored ones with Plus, and their defaults without it. */
-import { createSelector, weakMapMemoize } from "@reduxjs/toolkit";
+import { createSelector, lruMemoize, weakMapMemoize } from "@reduxjs/toolkit";
 
 import { type Appearance, DEFAULT_APPEARANCE } from "@/src/constants/appearance";
 import { DEFAULT_WIND_DOWN_MINUTES } from "@/src/constants/limits";
@@ -19,6 +19,8 @@ export function selectIsPlus(state: RootState): boolean {
 export const selectIsWinter = createSelector(
   [selectNow, (state: RootState) => state.environment.timeZone],
   isWinter,
+  // The default cache would keep one entry for each minute.
+  { memoize: lruMemoize },
 );
 
 export const selectAppearance = createSelector(
