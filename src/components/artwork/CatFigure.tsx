@@ -8,7 +8,7 @@ import { BREED_IMAGES, CUSHION_IMAGES } from "./catImages";
 import { CatLayer } from "./CatLayer";
 
 export type CatEyes = "open" | "closed" | "happy";
-export type EyeFrame = CatEyes | "half";
+type EyeFrame = CatEyes | "half";
 export type CatPart = "body" | "tail" | "head" | EyeFrame;
 
 export interface CatProps {
