@@ -4,17 +4,13 @@ import { createBackupText, createLinkedState } from "@/test/backup";
 import { flushPromises, type TestStoreOptions } from "@/test/createTestStore";
 import { createFakeReview } from "@/test/fakes/fakeReview";
 import { createCat } from "@/test/fixtures";
+import { pressButton } from "@/test/onboardingSteps";
 import { renderApp } from "@/test/renderApp";
 import { createOnboardedState } from "@/test/storedState";
 
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole("button", { name }));
-  await act(flushPromises);
-}
-
 async function renderHelp(options?: TestStoreOptions) {
   const app = await renderApp(options);
-  fireEvent.press(await screen.findByRole("tab", { name: "Me" }));
+  await act(async () => fireEvent.press(screen.getByRole("tab", { name: "Me" })));
   await pressButton("Help & privacy");
   await screen.findByText("Your data");
   await act(flushPromises);

@@ -1,6 +1,7 @@
 import cloudIcon from "@iconify-icons/mdi/cloud-outline";
 import eraseIcon from "@iconify-icons/mdi/trash-can-outline";
 import { type ReactNode, useState } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { Dialog } from "@/src/components/Dialog";
 import { Icon } from "@/src/components/Icon";
@@ -13,6 +14,7 @@ import { eraseData } from "@/src/store/backup/thunks";
 import { selectCatName } from "@/src/store/selectors/common";
 import { selectIsPlus } from "@/src/store/selectors/effectiveSettings";
 import { selectMembership } from "@/src/store/sync/selectors";
+import { GAP } from "@/src/ui/styles/layout";
 
 const CLOUD_COPY_MESSAGE =
   "This device is unlinked. If no other device is linked, the cloud copy is deleted too; otherwise it stays for them. If you're offline now, it isn't deleted.";
@@ -51,16 +53,23 @@ export function EraseRow(): ReactNode {
           confirm={{ label: "Erase", onPress: confirmErase }}
           onDismiss={() => setIsConfirming(false)}
         >
-          {hasCloudCopy && (
-            <Notice icon={cloudIcon} title="Your cloud copy" message={CLOUD_COPY_MESSAGE} />
-          )}
-          {remarks.length > 0 && (
-            <Text variant="small" color="onSurfaceVariant">
-              {remarks.join(" ")}
-            </Text>
-          )}
+          {/* A browser focuses the first focusable element, which must not be the Erase button. */}
+          <View tabIndex={-1} style={styles.remarks}>
+            {hasCloudCopy && (
+              <Notice icon={cloudIcon} title="Your cloud copy" message={CLOUD_COPY_MESSAGE} />
+            )}
+            {remarks.length > 0 && (
+              <Text variant="small" color="onSurfaceVariant">
+                {remarks.join(" ")}
+              </Text>
+            )}
+          </View>
         </Dialog>
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  remarks: { gap: GAP, outlineWidth: 0, outlineStyle: "solid" },
+});

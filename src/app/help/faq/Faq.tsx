@@ -18,7 +18,14 @@ export function Faq(): ReactNode {
 
   return (
     <>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} role="radiogroup" aria-label="Topic" style={styles.scroller} contentContainerStyle={styles.topics}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        role="radiogroup"
+        aria-label="Topic"
+        style={styles.scroller}
+        contentContainerStyle={styles.topics}
+      >
         {FAQ_TOPICS.map((topic) => {
           const isSelected = topic === selectedTopic;
           const backgroundColor = isSelected ? colors.primary : colors.surfaceVariant;

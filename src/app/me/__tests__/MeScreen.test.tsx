@@ -8,7 +8,7 @@ const HEALTH_SWITCH = { name: /^Save mindful minutes/ };
 
 async function renderMe(options?: TestStoreOptions) {
   const app = await renderApp(options);
-  fireEvent.press(await screen.findByRole("tab", { name: "Me" }));
+  await act(async () => fireEvent.press(screen.getByRole("tab", { name: "Me" })));
   await screen.findByText("With you since January");
   await act(flushPromises);
   return app;
