@@ -1,7 +1,7 @@
 import helpIcon from "@iconify-icons/mdi/help-circle-outline";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Room } from "@/src/components/artwork/Room";
 import { Columns } from "@/src/components/Columns";
@@ -12,7 +12,7 @@ import { Text } from "@/src/components/Text";
 import { useIsWideLayout } from "@/src/hooks/useIsWideLayout";
 import { useRoomProps } from "@/src/hooks/useRoomProps";
 import { useServices } from "@/src/hooks/useServices";
-import { CARD_PADDING, RADIUS, SMALL_GAP } from "@/src/ui/styles/layout";
+import { CARD_PADDING, COLUMN_MAX_WIDTH, RADIUS, SMALL_GAP } from "@/src/ui/styles/layout";
 
 import { CatProfile } from "./CatProfile";
 import { CatSettingsCard } from "./CatSettingsCard";
@@ -21,6 +21,7 @@ import { SharingCard } from "./SharingCard";
 export default function MeScreen(): ReactNode {
   const navigation = useNavigation();
   const isWide = useIsWideLayout();
+  const hasSpaceForRoom = useWindowDimensions().width >= COLUMN_MAX_WIDTH;
   const roomProps = useRoomProps();
   const { appVersion } = useServices().device;
 
@@ -30,7 +31,9 @@ export default function MeScreen(): ReactNode {
         first={
           <>
             <CatProfile />
-            {isWide && <Room {...roomProps} style={styles.room} />}
+            {hasSpaceForRoom && (
+              <Room {...roomProps} style={[styles.room, { aspectRatio: isWide ? 1 : 1.6 }]} />
+            )}
             {!isWide && <CatSettingsCard />}
           </>
         }
@@ -62,6 +65,6 @@ export default function MeScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  room: { width: "100%", aspectRatio: 1, borderRadius: RADIUS.sheet, overflow: "hidden" },
+  room: { width: "100%", borderRadius: RADIUS.sheet, overflow: "hidden" },
   footer: { alignSelf: "center", maxWidth: 360, gap: SMALL_GAP, paddingHorizontal: CARD_PADDING },
 });

@@ -33,7 +33,7 @@ describe("Help & privacy", () => {
     expect(screen.queryByText("Rate the app")).toBeNull();
   });
 
-  it("preselects the local cat if it is older than the backup", async () => {
+  it("preselects the local cat if it is older than the backup's", async () => {
     const state = createOnboardedState({ cat: createCat({ createdAt: 1 }) });
     const { services } = await renderHelp({ state });
     services.backupFile.setPickedFile(createBackupText());

@@ -17,7 +17,7 @@ import { selectMembership } from "@/src/store/sync/selectors";
 import { GAP } from "@/src/ui/styles/layout";
 
 const CLOUD_COPY_MESSAGE =
-  "This device is unlinked. If no other device is linked, the cloud copy is deleted too; otherwise it stays for them. If you're offline now, it isn't deleted.";
+  "This device will be unlinked. If no other device is linked, the cloud copy is deleted too; otherwise it stays for them. If you're offline now, it isn't deleted.";
 
 export function EraseRow(): ReactNode {
   const dispatch = useAppDispatch();

@@ -27,8 +27,8 @@ export function ImportDialog({ backup, onClose }: ImportDialogProps): ReactNode 
   const [localCat] = useState(currentCat);
   const { cat: backupCat, sessions } = backup.records;
   const hasTwoCats = backupCat && localCat && backupCat.id !== localCat.id;
-  // A cat named after the export was usually named only to finish onboarding on a new device.
-  const isRestore = hasTwoCats && localCat.createdAt >= backup.exportedAt;
+  // The more recent cat was usually named only to finish onboarding on a new device.
+  const isRestore = hasTwoCats && backupCat.createdAt <= localCat.createdAt;
   const [catChoice, setCatChoice] = useState<CatChoice>(isRestore ? "backup" : "local");
   const { isBusy, runTask } = useBusyTask();
 
