@@ -1,7 +1,6 @@
 import cloudIcon from "@iconify-icons/mdi/cloud-outline";
 import eraseIcon from "@iconify-icons/mdi/trash-can-outline";
 import { type ReactNode, useState } from "react";
-import { StyleSheet, View } from "react-native";
 
 import { Dialog } from "@/src/components/Dialog";
 import { Icon } from "@/src/components/Icon";
@@ -14,7 +13,6 @@ import { eraseData } from "@/src/store/backup/thunks";
 import { selectCatName } from "@/src/store/selectors/common";
 import { selectIsPlus } from "@/src/store/selectors/effectiveSettings";
 import { selectMembership } from "@/src/store/sync/selectors";
-import { GAP } from "@/src/ui/styles/layout";
 
 const CLOUD_COPY_MESSAGE =
   "This device will be unlinked. If no other device is linked, the cloud copy is deleted too; otherwise it stays for them. If you're offline now, it isn't deleted.";
@@ -50,26 +48,19 @@ export function EraseRow(): ReactNode {
         <Dialog
           title="Erase everything?"
           message={`${catName}, your history, letters, calls and settings are removed from this device. This can't be undone.`}
-          confirm={{ label: "Erase", onPress: confirmErase }}
+          confirm={{ label: "Erase", onPress: confirmErase, variant: "destructive" }}
           onDismiss={() => setIsConfirming(false)}
         >
-          {/* A browser focuses the first focusable element, which must not be the Erase button. */}
-          <View tabIndex={-1} style={styles.remarks}>
-            {hasCloudCopy && (
-              <Notice icon={cloudIcon} title="Your cloud copy" message={CLOUD_COPY_MESSAGE} />
-            )}
-            {remarks.length > 0 && (
-              <Text variant="small" color="onSurfaceVariant">
-                {remarks.join(" ")}
-              </Text>
-            )}
-          </View>
+          {hasCloudCopy && (
+            <Notice icon={cloudIcon} title="Your cloud copy" message={CLOUD_COPY_MESSAGE} />
+          )}
+          {remarks.length > 0 && (
+            <Text variant="small" color="onSurfaceVariant">
+              {remarks.join(" ")}
+            </Text>
+          )}
         </Dialog>
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  remarks: { gap: GAP, outlineWidth: 0, outlineStyle: "solid" },
-});
