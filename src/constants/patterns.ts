@@ -22,4 +22,3 @@ export const FOUR_SEVEN_EIGHT = createBuiltInPattern(
 );
 
 export const BUILT_IN_PATTERNS = [LONG_EXHALE, BOX_BREATHING, FOUR_SEVEN_EIGHT];
-export const DEFAULT_PATTERN = LONG_EXHALE;

@@ -1,4 +1,4 @@
-export const AUDIBLE_CALL_SOUNDS = ["sleepyPurr", "softPurr", "meow", "shortMeow"] as const;
+const AUDIBLE_CALL_SOUNDS = ["sleepyPurr", "softPurr", "meow", "shortMeow"] as const;
 export const CALL_SOUNDS = [...AUDIBLE_CALL_SOUNDS, "silent"] as const;
 
 export const AMBIENT_SOUNDS = [

@@ -5,7 +5,7 @@ import {
   MAX_WIND_DOWN_MINUTES,
   MIN_WIND_DOWN_MINUTES,
 } from "@/src/constants/limits";
-import { DEFAULT_PATTERN } from "@/src/constants/patterns";
+import { LONG_EXHALE } from "@/src/constants/patterns";
 import { AMBIENT_SOUNDS } from "@/src/constants/sounds";
 
 import { createIntegerSchema, idSchema } from "./fields";
@@ -24,7 +24,7 @@ export type Preferences = v.InferOutput<typeof preferencesSchema>;
 export const DEFAULT_PREFERENCES: Preferences = {
   analytics: true,
   healthSync: false,
-  patternId: DEFAULT_PATTERN.id,
+  patternId: LONG_EXHALE.id,
   ambientSound: null,
   windDownMin: DEFAULT_WIND_DOWN_MINUTES,
   windDownPurr: false,

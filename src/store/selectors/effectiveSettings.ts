@@ -3,7 +3,7 @@ import { createSelector, lruMemoize, weakMapMemoize } from "@reduxjs/toolkit";
 
 import { type Appearance, DEFAULT_APPEARANCE } from "@/src/constants/appearance";
 import { DEFAULT_WIND_DOWN_MINUTES } from "@/src/constants/limits";
-import { DEFAULT_PATTERN } from "@/src/constants/patterns";
+import { LONG_EXHALE } from "@/src/constants/patterns";
 import { applyTuning } from "@/src/lib/paceTuning/paceTuning";
 import { isEntitlementActive } from "@/src/lib/records/entitlement";
 import type { Pattern } from "@/src/lib/records/pattern";
@@ -45,7 +45,7 @@ export function selectPattern(state: RootState, patternId = state.preferences.pa
   const isPlus = selectIsPlus(state);
   const stored = selectPatternsById(state).get(patternId);
   const isAvailable = stored && !stored.deleted && (stored.builtIn || isPlus);
-  const pattern = isAvailable ? stored : DEFAULT_PATTERN;
+  const pattern = isAvailable ? stored : LONG_EXHALE;
   return isPlus ? applyTuningMemoized(pattern, state.paceTuning[pattern.id]) : pattern;
 }
 
