@@ -28,7 +28,11 @@ function startServer(): void {
 }
 
 function startApp(): void {
-  const app = spawn("expo", ["start", "dev", "--offline", ...process.argv.slice(2)], {
+  // Without --dev-client the QR code opens Expo Go, which lacks the app's native modules.
+  const expoArguments = ["start", "dev", "--dev-client", "--offline", ...process.argv.slice(2)];
+  const app = spawn("expo", expoArguments, {
+    // Metro cannot serve a lazy bundle from outside its root, and src/ is outside dev/.
+    env: { ...process.env, EXPO_NO_METRO_LAZY: "1" },
     stdio: "inherit",
   });
   app.on("exit", (exitCode) => process.exit(exitCode ?? 0));
