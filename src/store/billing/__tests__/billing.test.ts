@@ -10,6 +10,8 @@ import {
 } from "@/src/store/billing/thunks";
 import { selectIsPlus } from "@/src/store/selectors/effectiveSettings";
 import { createTestStore, flushPromises } from "@/test/createTestStore";
+import { createFakeClock } from "@/test/fakes/fakeClock";
+import { createFakeLifecycle } from "@/test/fakes/fakeLifecycle";
 import { TEST_START_TIME } from "@/test/fixtures";
 import { createOnboardedState, LIFETIME_ENTITLEMENT } from "@/test/storedState";
 
@@ -132,6 +134,16 @@ describe("the cached entitlement", () => {
 
     services.lifecycle.setForeground(true);
     await flushPromises();
+
+    expect(selectIsPlus(store.getState())).toBe(true);
+  });
+
+  it("is refreshed on a launch in the background", async () => {
+    const billing = createFakeBilling(createFakeClock(), LIFETIME_ENTITLEMENT);
+
+    const { store } = await createTestStore({
+      services: { billing, lifecycle: createFakeLifecycle(false) },
+    });
 
     expect(selectIsPlus(store.getState())).toBe(true);
   });
