@@ -18,7 +18,6 @@ export default {
   version,
   scheme: LINK_SCHEME,
   icon: "./assets/images/icons/icon.png",
-  orientation: "default",
   userInterfaceStyle: "automatic",
   primaryColor: LIGHT_COLORS.primary,
   ios: {
@@ -28,6 +27,8 @@ export default {
     buildNumber: "1",
     supportsTablet: true,
     requireFullScreen: false,
+    // For iPhones. Expo lists all four orientations for iPads under a key of their own.
+    infoPlist: { UISupportedInterfaceOrientations: ["UIInterfaceOrientationPortrait"] },
     config: { usesNonExemptEncryption: false },
     privacyManifests: {
       NSPrivacyTracking: false,
@@ -58,9 +59,12 @@ export default {
   plugins: [
     ...LIBRARY_PLUGINS,
     "./plugins/withAndroidLaunchIntent.ts",
+    "./plugins/withAndroidOrientation.ts",
     "./plugins/withAndroidShortcuts.ts",
     "./plugins/withAppIntents.ts",
     "./plugins/withAsyncStorageSize.ts",
     "./plugins/withCallResources.ts",
+    "./plugins/withIosBackgroundLaunch.ts",
+    "./plugins/withIosWeakFrameworks.ts",
   ],
 } satisfies ExpoConfig;

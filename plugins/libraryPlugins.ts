@@ -29,6 +29,8 @@ export const LIBRARY_PLUGINS: NonNullable<ExpoConfig["plugins"]> = [
         enableMinifyInReleaseBuilds: true,
         enableShrinkResourcesInReleaseBuilds: true,
       },
+      // An app built with Xcode 27 crashes at launch unless it uses the scene life cycle.
+      ios: { enableSceneSupport: true },
     },
   ],
   [

@@ -54,7 +54,6 @@ export function createAndroidChecks(projectDirectory: string): Checks {
         '<data android:scheme="purrtide"/>',
         'android:foregroundServiceType="mediaPlayback"',
         "androidx.health.ACTION_SHOW_PERMISSIONS_RATIONALE",
-        'android:screenOrientation="unspecified"',
         'android:allowBackup="false"',
       );
     },
@@ -89,6 +88,18 @@ export function createAndroidChecks(projectDirectory: string): Checks {
         `${main}/java/app/purrtide/MainActivity.kt`,
         "resolveLaunchLink(intent, isRestored = savedInstanceState != null)",
         "resolveLaunchLink(intent, isRestored = false)",
+      );
+    },
+    "MainActivity, not the manifest, restricts the orientation": () => {
+      assert.deepEqual(findCaptures(manifest, /screenOrientation="(?!unspecified)(\w+)"/g), []);
+      assertFileContains(
+        `${main}/java/app/purrtide/Orientation.kt`,
+        "fun updateRequestedOrientation(",
+      );
+      assertFileContains(
+        `${main}/java/app/purrtide/MainActivity.kt`,
+        "updateRequestedOrientation(this) // @generated end purrtide-launch-orientation",
+        "super.onConfigurationChanged(newConfig) updateRequestedOrientation(this)",
       );
     },
     "Gradle has the storage size and Health Connect's minimum SDK": () => {

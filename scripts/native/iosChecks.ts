@@ -101,8 +101,33 @@ export function createIosChecks(projectDirectory: string): Checks {
         "<string>processing</string>",
         "<string>com.expo.modules.backgroundtask.processing</string>",
         "<key>UIRequiresFullScreen</key><false/>",
-        "<key>UISupportedInterfaceOrientations~ipad</key>",
       );
+    },
+    "iPhones are locked to portrait and iPads rotate": () => {
+      assertFileContains(
+        `${app}/Info.plist`,
+        `<key>UISupportedInterfaceOrientations</key>
+        <array><string>UIInterfaceOrientationPortrait</string></array>`,
+        `<key>UISupportedInterfaceOrientations~ipad</key>
+        <array>
+          <string>UIInterfaceOrientationPortrait</string>
+          <string>UIInterfaceOrientationPortraitUpsideDown</string>
+          <string>UIInterfaceOrientationLandscapeLeft</string>
+          <string>UIInterfaceOrientationLandscapeRight</string>
+        </array>`,
+      );
+    },
+    "the app uses the scene life cycle": () => {
+      assertFileContains(`${app}/Info.plist`, "<string>EXExpoAppSceneDelegate</string>");
+      assertFileContains(`${app}/AppDelegate.swift`, "ExpoReactNativeFactoryProvider");
+    },
+    "a launch without a scene starts JavaScript": () => {
+      assertTargetBuilds(projectDirectory, "Purrtide", "Sources", ["BackgroundLaunch.swift"]);
+      assertFileContains(`${app}/AppDelegate.swift`, "startJavaScriptUnlessSceneConnects(");
+    },
+    "the debug and release configurations link ActivityKit and WidgetKit weakly": () => {
+      const frameworks = findCaptures(`${app}.xcodeproj/project.pbxproj`, /-weak_framework (\w+)/g);
+      assert.deepEqual(frameworks, ["ActivityKit", "ActivityKit", "WidgetKit", "WidgetKit"]);
     },
     "the local modules are autolinked": () => {
       const modules = resolveNativeModules(projectDirectory, "apple");

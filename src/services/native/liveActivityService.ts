@@ -1,4 +1,5 @@
 // The iOS implementation. Android's is liveActivityService.android.ts.
+import { DeviceType, deviceType } from "expo-device";
 import { createLiveActivity } from "expo-widgets";
 
 import { createTaskQueue } from "@/src/lib/createTaskQueue";
@@ -18,6 +19,9 @@ const COLORS = {
 };
 
 export function createLiveActivityService(): LiveActivityService {
+  // When the iPad app runs on a Mac, a call to ActivityKit crashes the process.
+  if (deviceType === DeviceType.DESKTOP) return { show: async () => {}, end: async () => {} };
+
   const factory = createLiveActivity("WindDown", WindDownActivity);
   const enqueueTask = createTaskQueue();
 

@@ -1,3 +1,5 @@
+import { DeviceType } from "expo-device";
+
 import type { WindDownCountdown } from "@/src/lib/widgets/types";
 
 import { createLiveActivityService } from "../liveActivityService";
@@ -14,15 +16,26 @@ function createActivity() {
   return { update: jest.fn(), end: jest.fn() };
 }
 
-let mockFactory: { start: jest.Mock; getInstances: () => unknown[] };
+let mockFactory: { start: jest.Mock; getInstances: jest.Mock };
+let mockDeviceType: DeviceType;
 
+jest.mock("expo-device", () => ({
+  DeviceType: jest.requireActual("expo-device").DeviceType,
+  get deviceType() {
+    return mockDeviceType;
+  },
+}));
 jest.mock("expo-widgets", () => ({ createLiveActivity: () => mockFactory }));
 jest.mock("../sharedImages", () => ({ shareImage: async () => "file:///group/face.webp" }));
 
-function createService(activities: ReturnType<typeof createActivity>[] = []) {
+function createService(
+  activities: ReturnType<typeof createActivity>[] = [],
+  deviceType = DeviceType.PHONE,
+) {
+  mockDeviceType = deviceType;
   mockFactory = {
     start: jest.fn(() => activities.push(createActivity())),
-    getInstances: () => activities,
+    getInstances: jest.fn(() => activities),
   };
   return { service: createLiveActivityService(), activities };
 }
@@ -71,6 +84,15 @@ describe("the iOS Live Activity service", () => {
     await service.end();
 
     expect(activities.map(({ end }) => end.mock.calls.length)).toEqual([1, 1]);
+  });
+
+  it("does not call ActivityKit on a Mac", async () => {
+    const { service } = createService([], DeviceType.DESKTOP);
+
+    await service.show(COUNTDOWN);
+    await service.end();
+
+    expect(mockFactory.getInstances).not.toHaveBeenCalled();
   });
 
   it("resolves when Live Activities are turned off", async () => {
