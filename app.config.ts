@@ -58,6 +58,7 @@ export default {
   web: { output: "single", favicon: "./assets/images/icons/favicon.png" },
   plugins: [
     ...LIBRARY_PLUGINS,
+    "./plugins/withAndroidAppLoader.ts",
     "./plugins/withAndroidLaunchIntent.ts",
     "./plugins/withAndroidOrientation.ts",
     "./plugins/withAndroidShortcuts.ts",

@@ -90,6 +90,21 @@ export function createAndroidChecks(projectDirectory: string): Checks {
         "resolveLaunchLink(intent, isRestored = false)",
       );
     },
+    "a replayed intent loses its link and its notification": () => {
+      assertFileContains(
+        `${main}/java/app/purrtide/LaunchIntent.kt`,
+        "intent.data = null",
+        'intent.removeExtra("notification")',
+      );
+    },
+    "the background task uses the loader that keeps the React host": () => {
+      assertFileContains(`${main}/java/app/purrtide/RetainingAppLoader.kt`, "@Keep class");
+      assertFileContains(
+        manifest,
+        `<meta-data android:name="org.unimodules.core.AppLoader#react-native-headless"
+          android:value="app.purrtide.RetainingAppLoader" tools:replace="android:value"/>`,
+      );
+    },
     "MainActivity, not the manifest, restricts the orientation": () => {
       assert.deepEqual(findCaptures(manifest, /screenOrientation="(?!unspecified)(\w+)"/g), []);
       assertFileContains(
