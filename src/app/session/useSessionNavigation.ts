@@ -1,5 +1,5 @@
 import { type NavigationContainerRef, StackActions } from "@react-navigation/native";
-import { useEffect } from "react";
+import { useDeferredValue, useEffect } from "react";
 
 import type { RootStackParamList } from "@/src/app/navigation/routes";
 import { useAppDispatch, useAppSelector } from "@/src/hooks/store";
@@ -35,7 +35,8 @@ function closeSessionRoute(navigation: Navigation): void {
 /** Keeps the `Session` route on the stack for exactly as long as the store has a session. */
 export function useSessionNavigation(navigation: Navigation | null): void {
   const dispatch = useAppDispatch();
-  const sessionId = useAppSelector((state) => state.activeSession?.id);
+  // Deferred, so that the player starts before the navigator renders the new route.
+  const sessionId = useDeferredValue(useAppSelector((state) => state.activeSession?.id));
 
   useEffect(() => {
     if (!navigation) return;
