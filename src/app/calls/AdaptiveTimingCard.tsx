@@ -23,7 +23,7 @@ export function AdaptiveTimingCard(): ReactNode {
         badge={<PlusBadge />}
         description={
           adaptive && !hasAnswers
-            ? "Calls start to drift once you've answered one."
+            ? "Calls start to drift the day after you answer one."
             : "Calls drift toward the times you answer."
         }
         isOn={adaptive}

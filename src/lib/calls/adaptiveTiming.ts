@@ -1,6 +1,8 @@
 import { DAY_MS, MINUTES_PER_DAY } from "@/src/constants/time";
 import type { Call } from "@/src/lib/records/call";
 
+import { isInRange } from "./callWindow";
+
 const LOOKBACK_MS = 14 * DAY_MS;
 const SEARCH_RADIUS_MINUTES = 60;
 const MAX_SHIFT_MINUTES = 30;
@@ -10,10 +12,14 @@ interface AdaptiveShift {
   usualAnswerMinute: number;
 }
 
-/** Returns the local minute of day of each answer in the 14 days before `now`. */
-export function getRecentAnswerMinutes(calls: readonly Call[], now: number): number[] {
+/**
+ * Returns the local minute of day of each answer in the 14 days before `day`. An answer on `day`
+ * itself would pull the next call toward the one just answered, and the two would stay paired.
+ */
+export function getRecentAnswerMinutes(calls: readonly Call[], day: number): number[] {
+  const lookback = { start: day - LOOKBACK_MS, end: day };
   return calls.flatMap(({ answeredAt, answeredMinute }) =>
-    answeredAt !== null && answeredMinute !== null && answeredAt >= now - LOOKBACK_MS
+    answeredAt !== null && answeredMinute !== null && isInRange(answeredAt, lookback)
       ? [answeredMinute]
       : [],
   );

@@ -2,7 +2,7 @@ import type { Call, CallState } from "@/src/lib/records/call";
 
 import { getCallState } from "./callState";
 import { getCallDayRange, isInRange } from "./callWindow";
-import { getSlots, type SlotRules } from "./slots";
+import { getSlots, hasCallInSlot, type SlotRules } from "./slots";
 
 /** Why the remaining slots of a day have no calls. */
 type Suspension = "paused" | "off";
@@ -37,10 +37,10 @@ export function getAgenda({ calls, rules, day, suspension, now }: AgendaRequest)
     usualAnswerMinute: call.usualAnswerMinute,
   }));
 
-  for (const { part, time } of getSlots(rules, day)) {
-    const hasCall = dayCalls.some(({ baseTime }) => baseTime !== null && isInRange(baseTime, part));
+  const emptySlots = getSlots(rules, day).filter((slot) => !hasCallInSlot(dayCalls, slot));
+  for (const { time } of emptySlots) {
     const status = time <= now ? "earlier" : suspension;
-    if (!hasCall && status) entries.push({ id: `${time}`, time, status, usualAnswerMinute: null });
+    if (status) entries.push({ id: `${time}`, time, status, usualAnswerMinute: null });
   }
   return entries.sort((left, right) => left.time - right.time);
 }

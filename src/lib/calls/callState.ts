@@ -26,3 +26,14 @@ export function isUpcoming(call: Call, now: number): boolean {
 export function isAnswerable(call: Call, now: number): boolean {
   return ["scheduled", "delivered", "held"].includes(call.state) && !hasTimedOut(call, now);
 }
+
+/**
+ * Moves a call that has fired before its `scheduledAt` to `now`. iOS keeps a trigger's wall-clock
+ * time, so this happens after eastward travel.
+ */
+export function correctEarlyCall(call: Call, now: number): Call {
+  const earlyMs = call.scheduledAt - now;
+  if (earlyMs <= 0) return call;
+  const baseTime = call.baseTime === null ? null : call.baseTime - earlyMs;
+  return { ...call, scheduledAt: now, baseTime };
+}

@@ -3,9 +3,9 @@ import { getDateKey } from "@/src/lib/localTime";
 import { type Call, createCall } from "@/src/lib/records/call";
 
 import { getCallState, isUpcoming } from "./callState";
-import { getCallDay, shiftDay } from "./callWindow";
+import { getCallDay, getCallWindow, shiftDay } from "./callWindow";
 import { getScheduleError } from "./schedule";
-import { getSlots, MIN_GAP_MS, type Slot, type SlotRules } from "./slots";
+import { getSlots, hasCallInSlot, MIN_GAP_MS, type Slot, type SlotRules } from "./slots";
 
 const RETENTION_MS = 30 * DAY_MS;
 const RESERVED_SNOOZE_COUNT = 2;
@@ -38,11 +38,15 @@ function settleCall(call: Call, now: number): Call {
 }
 
 /** Returns the call for `slot`, or `null` if the slot has passed. */
-function getSlotCall(slot: Slot, plannedCall: Call | undefined, request: PlanRequest): Call | null {
-  const { baseTime, time: scheduledAt, usualAnswerMinute } = slot;
-  // A call still comes if adaptive timing has moved its slot into the past.
-  if (scheduledAt < request.now + SCHEDULING_MARGIN_MS) return plannedCall ?? null;
+function getSlotCall(slot: Slot, earliestTime: number, request: PlanRequest): Call | null {
+  const { baseTime, usualAnswerMinute } = slot;
+  const plannedCall = request.calls.find((call) => call.baseTime === baseTime);
+  if (slot.time < request.now + SCHEDULING_MARGIN_MS) {
+    // A planned call still comes if adaptive timing has moved its slot into the past.
+    return plannedCall && plannedCall.scheduledAt >= earliestTime ? plannedCall : null;
+  }
 
+  const scheduledAt = Math.max(slot.time, earliestTime);
   const fields = { scheduledAt, baseTime, usualAnswerMinute };
   if (plannedCall?.state !== "scheduled") return createCall({ id: request.createId(), ...fields });
   const isUnchanged =
@@ -53,20 +57,19 @@ function getSlotCall(slot: Slot, plannedCall: Call | undefined, request: PlanReq
 /** Returns `count` upcoming calls. It terminates because a valid schedule has a call each week. */
 function getUpcomingCalls(rules: SlotRules, count: number, request: PlanRequest): Call[] {
   const { calls, pausedDay, now } = request;
-  const slotCalls = calls.filter((call) => call.snoozeOf === null);
-  const callsByBaseTime = new Map(slotCalls.map((call) => [call.baseTime, call]));
-  let previousTime = slotCalls.findLast((call) => call.scheduledAt <= now)?.scheduledAt ?? 0;
+  const pastCalls = calls.filter((call) => call.snoozeOf === null && !isUpcoming(call, now));
+  let previousTime = pastCalls.findLast((call) => call.scheduledAt <= now)?.scheduledAt ?? 0;
 
   const upcomingCalls: Call[] = [];
   let day = getCallDay(rules.schedule, now);
   for (; upcomingCalls.length < count; day = shiftDay(day, 1)) {
-    if (pausedDay !== null && getDateKey(day) === pausedDay) continue;
+    const callWindow = getCallWindow(rules.schedule, day);
+    if (!callWindow || (pausedDay !== null && getDateKey(day) === pausedDay)) continue;
     for (const slot of getSlots(rules, day)) {
-      const plannedCall = callsByBaseTime.get(slot.baseTime);
-      if (plannedCall && !isUpcoming(plannedCall, now)) continue;
+      if (hasCallInSlot(pastCalls, slot)) continue;
 
-      const call = getSlotCall(slot, plannedCall, request);
-      if (!call || call.scheduledAt - previousTime < MIN_GAP_MS) continue;
+      const call = getSlotCall(slot, previousTime + MIN_GAP_MS, request);
+      if (!call || call.scheduledAt >= callWindow.end) continue;
       upcomingCalls.push(call);
       previousTime = call.scheduledAt;
     }

@@ -1,10 +1,11 @@
 import { MINUTE_MS } from "@/src/constants/time";
 import { getDateKey } from "@/src/lib/localTime";
 import { createRandom, hashText } from "@/src/lib/random";
+import type { Call } from "@/src/lib/records/call";
 import type { Schedule } from "@/src/lib/records/callSettings";
 
 import { getAdaptiveShift } from "./adaptiveTiming";
-import { getCallWindow, getMinuteOfDay, type TimeRange } from "./callWindow";
+import { getCallWindow, getMinuteOfDay, isInRange, type TimeRange } from "./callWindow";
 import { MIN_GAP_MINUTES } from "./schedule";
 
 const MAX_JITTER_MINUTES = 10;
@@ -26,6 +27,11 @@ export interface Slot {
   baseTime: number;
   time: number;
   usualAnswerMinute: number | null;
+}
+
+/** A call that was planned under earlier settings belongs to the slot whose part contains it. */
+export function hasCallInSlot(calls: readonly Call[], { part }: Slot): boolean {
+  return calls.some(({ baseTime }) => baseTime !== null && isInRange(baseTime, part));
 }
 
 /** Returns the slots of the window that starts on `day`, in ascending order. */

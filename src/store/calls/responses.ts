@@ -1,10 +1,12 @@
-import { getCallState, isAnswerable, SNOOZE_MS } from "@/src/lib/calls/callState";
+import { correctEarlyCall, getCallState, isAnswerable, SNOOZE_MS } from "@/src/lib/calls/callState";
 import { getMinuteOfDay } from "@/src/lib/calls/callWindow";
 import { type Call, createCall } from "@/src/lib/records/call";
 import type { PushEvent } from "@/src/services/pushService";
 import { statisticsEventOccurred } from "@/src/store/actions";
 import { refreshEnvironment } from "@/src/store/lifecycle/thunks";
 import { selectIsOnboarded } from "@/src/store/selectors/common";
+import { leaveSession } from "@/src/store/session/finishSession";
+import { selectActiveSession } from "@/src/store/session/selectors";
 import { startSession } from "@/src/store/session/startSession";
 import { callSaved, responseHandled } from "@/src/store/slices/callsSlice";
 import type { AppThunk } from "@/src/store/types";
@@ -29,7 +31,10 @@ function recordResponse(id: string, changes: Partial<Call>): AppThunk<boolean> {
     dispatch(refreshEnvironment());
     dispatch(responseHandled(id));
     const call = selectCall(state, id);
-    if (call && isAnswerable(call, clock.getTime())) dispatch(callSaved({ ...call, ...changes }));
+    const now = clock.getTime();
+    if (call && isAnswerable(call, now)) {
+      dispatch(callSaved({ ...correctEarlyCall(call, now), ...changes }));
+    }
     return true;
   };
 }
@@ -40,6 +45,8 @@ export function answerCall(id: string): AppThunk<Promise<void>> {
     const answeredMinute = getMinuteOfDay(answeredAt);
     if (!dispatch(recordResponse(id, { state: "answered", answeredAt, answeredMinute }))) return;
 
+    // A paused session can be hours old, and would keep the new one from starting.
+    if (selectActiveSession(getState())?.isPaused) dispatch(leaveSession());
     const callId = selectCall(getState(), id)?.id;
     dispatch(startSession({ kind: "threeBreaths", source: "call", callId }));
     dispatch(statisticsEventOccurred("callAnswered"));

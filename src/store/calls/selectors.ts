@@ -40,11 +40,11 @@ export const selectCallDay = createTimeSelector(
 );
 
 export const selectSlotRules = createTimeSelector(
-  [selectCallSettings, selectCalls, selectNow, (state: RootState) => state.install?.id ?? ""],
-  (settings, calls, now, installId): SlotRules => ({
+  [selectCallSettings, selectCalls, selectCallDay, (state: RootState) => state.install?.id ?? ""],
+  (settings, calls, day, installId): SlotRules => ({
     schedule: settings,
     installId,
-    answerMinutes: settings.adaptive ? getRecentAnswerMinutes(calls, now) : [],
+    answerMinutes: settings.adaptive ? getRecentAnswerMinutes(calls, day) : [],
   }),
 );
 

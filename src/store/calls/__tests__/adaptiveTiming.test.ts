@@ -37,6 +37,27 @@ describe("adaptive timing", () => {
     expect(getFirstCallTime(app)).toBe("09:58");
   });
 
+  it("does not pull the next call toward the one that was just answered", async () => {
+    const settings = { adaptive: true, perDay: 12 };
+    const state = createCallState(settings, [], { entitlement: LIFETIME_ENTITLEMENT });
+    const app = await createTestStore({ state });
+
+    await app.services.push.tap(await fireNextCall(app));
+
+    expect(getFirstCallTime(app)).toBe("10:13");
+  });
+
+  it("follows an answer from the next day on", async () => {
+    const app = await launchWithAnswers(LIFETIME_ENTITLEMENT, []);
+    const id = await fireNextCall(app);
+    await setTime(app, "2027-01-11T10:25");
+    await app.services.push.tap(id);
+
+    await setTime(app, "2027-01-12T00:00");
+
+    expect(getFirstCallTime(app)).toBe("10:25");
+  });
+
   it("moves calls back when Plus expires, and keeps the setting", async () => {
     const expiresAt = Date.parse("2027-01-11T09:00+01:00");
     const app = await launchWithAnswers({ plus: true, kind: "yearly", expiresAt });

@@ -1,5 +1,6 @@
 import { selectCall } from "@/src/store/calls/selectors";
 import { sendTestCall } from "@/src/store/calls/thunks";
+import { toggleSessionPause } from "@/src/store/session/controls";
 import { leaveSession } from "@/src/store/session/finishSession";
 import { startSession } from "@/src/store/session/startSession";
 import { callSettingsChanged } from "@/src/store/slices/callSettingsSlice";
@@ -61,6 +62,17 @@ describe("a tap", () => {
     await services.push.tap(app.id);
 
     expect(store.getState().activeSession).toBeNull();
+  });
+
+  it("replaces a session that was left paused", async () => {
+    const app = await createTestStore();
+    app.store.dispatch(startSession({ kind: "windDown", source: "home" }));
+    await flushPromises();
+    app.store.dispatch(toggleSessionPause());
+
+    await app.services.push.tap(await fireNextCall(app));
+
+    expect(app.store.getState().activeSession).toMatchObject({ source: "call", isPaused: false });
   });
 
   it("starts a session from a test call", async () => {

@@ -192,6 +192,39 @@ describe("today's list", () => {
     expect(getTodayEntries(app)).toEqual(["09:58 missed", "13:36 scheduled", "16:26 scheduled"]);
   });
 
+  it("does not repeat the day's first call when the hours are extended after it", async () => {
+    const app = await createTestStore();
+    await fireNextCall(app);
+
+    app.store.dispatch(callSettingsChanged({ endMinute: 22 * 60 }));
+
+    expect(getTodayEntries(app)).toEqual([
+      "09:58 delivered",
+      "13:58 scheduled",
+      "17:03 scheduled",
+      "20:18 scheduled",
+    ]);
+  });
+
+  it("delays a slot that is under 20 minutes after a past call", async () => {
+    const baseTime = Date.parse("2027-01-11T10:07+01:00");
+    const calls = [createCallAt("2027-01-11T10:37+01:00", { baseTime })];
+
+    const app = await launchAt("2027-01-11T10:38", createCallState({ perDay: 12 }, calls));
+
+    expect(getTodayEntries(app).slice(1, 3)).toEqual(["10:37 delivered", "10:57 scheduled"]);
+  });
+
+  it("does not delay a slot beyond the end of the hours", async () => {
+    const baseTime = Date.parse("2027-01-11T09:10+01:00");
+    const calls = [createCallAt("2027-01-11T09:20+01:00", { baseTime })];
+    const state = createCallState({ perDay: 2, endMinute: 9 * 60 + 40 }, calls);
+
+    const app = await launchAt("2027-01-11T09:21", state);
+
+    expect(getTodayEntries(app)).toEqual(["09:20 delivered"]);
+  });
+
   it("rolls over at midnight in an open app", async () => {
     const app = await createTestStore();
     await setTime(app, "2027-01-11T23:59");

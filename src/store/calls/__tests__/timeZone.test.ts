@@ -1,7 +1,8 @@
 import { getMinuteOfDay } from "@/src/lib/calls/callWindow";
 import { leaveSession } from "@/src/store/session/finishSession";
-import { fireNextCall, relaunch } from "@/test/calls";
+import { fireNextCall, getTodayEntries, relaunch } from "@/test/calls";
 import { createTestStore, flushPromises } from "@/test/createTestStore";
+import { createFakeLifecycle } from "@/test/fakes/fakeLifecycle";
 import { setTimeZone } from "@/test/timeZone";
 
 it("moves each pending call into the hours of a new zone", async () => {
@@ -13,6 +14,22 @@ it("moves each pending call into the hours of a new zone", async () => {
   const minutes = services.push.getScheduled().map(({ time }) => getMinuteOfDay(time));
   expect(minutes).toHaveLength(62);
   expect(minutes.filter((minute) => minute < 9 * 60 || minute >= 18 * 60)).toEqual([]);
+});
+
+it("lists a call that iOS fired early after eastward travel at its real time", async () => {
+  const app = await createTestStore();
+  const { id } = app.services.push.getScheduled()[0]!;
+  setTimeZone("Asia/Dubai");
+  const lifecycle = createFakeLifecycle(false);
+  const laterApp = await relaunch(app, "2027-01-11T09:59+04:00", { lifecycle });
+
+  await laterApp.services.push.snooze(id);
+
+  expect(getTodayEntries(laterApp).slice(0, 3)).toEqual([
+    "09:59 snoozed",
+    "10:09 scheduled",
+    "12:28 scheduled",
+  ]);
 });
 
 describe("a runtime whose time zone is stale", () => {
