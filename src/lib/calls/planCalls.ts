@@ -41,10 +41,8 @@ function settleCall(call: Call, now: number): Call {
 function getSlotCall(slot: Slot, earliestTime: number, request: PlanRequest): Call | null {
   const { baseTime, usualAnswerMinute } = slot;
   const plannedCall = request.calls.find((call) => call.baseTime === baseTime);
-  if (slot.time < request.now + SCHEDULING_MARGIN_MS) {
-    // A planned call still comes if adaptive timing has moved its slot into the past.
-    return plannedCall && plannedCall.scheduledAt >= earliestTime ? plannedCall : null;
-  }
+  // A planned call still comes if it was delayed, or if adaptive timing moved its slot into the past.
+  if (slot.time < request.now + SCHEDULING_MARGIN_MS) return plannedCall ?? null;
 
   const scheduledAt = Math.max(slot.time, earliestTime);
   const fields = { scheduledAt, baseTime, usualAnswerMinute };

@@ -2,7 +2,7 @@ import { selectCall } from "@/src/store/calls/selectors";
 import { sendTestCall } from "@/src/store/calls/thunks";
 import { toggleSessionPause } from "@/src/store/session/controls";
 import { leaveSession } from "@/src/store/session/finishSession";
-import { startSession } from "@/src/store/session/startSession";
+import { startPatternTrial, startSession } from "@/src/store/session/startSession";
 import { callSettingsChanged } from "@/src/store/slices/callSettingsSlice";
 import {
   fireNextCall,
@@ -95,7 +95,26 @@ it("answers a delivered call when a session is started from Home", async () => {
   expect(app.services.push.getDisplayed()).toEqual([]);
 });
 
+it("leaves a delivered call unanswered when a pattern is tried", async () => {
+  const app = await deliverFirstCall();
+
+  app.store.dispatch(startPatternTrial({ inhale: 4, hold: 0, exhale: 6, hold2: 0 }));
+  await flushPromises();
+
+  expect(getTodayEntries(app)[0]).toBe("09:58 delivered");
+});
+
 describe("a snooze", () => {
+  it("replaces the last planned call when both reserved notifications are used", async () => {
+    const { store, services } = await createTestStore();
+    for (let count = 0; count < 3; count++) await store.dispatch(sendTestCall());
+
+    for (const { id } of services.push.getDisplayed()) await services.push.snooze(id);
+
+    expect(services.push.getScheduled()).toHaveLength(64);
+    expect(store.getState().delivery.hasFailed).toBe(false);
+  });
+
   it("adds one call 10 minutes later, also when it is reported twice", async () => {
     const app = await deliverFirstCall();
 

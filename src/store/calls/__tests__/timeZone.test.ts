@@ -1,6 +1,6 @@
 import { getMinuteOfDay } from "@/src/lib/calls/callWindow";
 import { leaveSession } from "@/src/store/session/finishSession";
-import { fireNextCall, getTodayEntries, relaunch } from "@/test/calls";
+import { fireNextCall, getTodayEntries, relaunch, setTime } from "@/test/calls";
 import { createTestStore, flushPromises } from "@/test/createTestStore";
 import { createFakeLifecycle } from "@/test/fakes/fakeLifecycle";
 import { setTimeZone } from "@/test/timeZone";
@@ -14,6 +14,18 @@ it("moves each pending call into the hours of a new zone", async () => {
   const minutes = services.push.getScheduled().map(({ time }) => getMinuteOfDay(time));
   expect(minutes).toHaveLength(62);
   expect(minutes.filter((minute) => minute < 9 * 60 || minute >= 18 * 60)).toEqual([]);
+});
+
+it("schedules a pending snooze again in a new zone, because iOS keeps its wall-clock time", async () => {
+  const app = await createTestStore();
+  await app.services.push.snooze(await fireNextCall(app));
+  const snooze = app.services.push.getScheduled()[0]!;
+  const schedule = jest.spyOn(app.services.push, "schedule");
+  jest.spyOn(app.services.clock, "getTimeZone").mockReturnValue("Europe/London");
+
+  await setTime(app, "2027-01-11T10:00");
+
+  expect(schedule.mock.calls[0]?.[0]).toMatchObject({ id: snooze.id, time: snooze.time });
 });
 
 it("lists a call that iOS fired early after eastward travel at its real time", async () => {
