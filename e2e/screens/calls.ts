@@ -62,6 +62,12 @@ export default {
     await pressButton(page, "Start time, 09:00");
     await page.getByRole("button", { name: "Set to 09:00" }).waitFor();
   },
+  async "time-picker-minutes"(page) {
+    await openCalls(page);
+    await pressButton(page, "End time, 18:00");
+    await page.getByRole("radio", { name: "21:00" }).click();
+    await page.getByRole("radio", { name: "45 minutes past" }).click();
+  },
   async restricted(page) {
     await openCalls(page);
     await pressDevControls(page, "Restrict delivery");

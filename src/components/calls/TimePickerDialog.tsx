@@ -5,48 +5,22 @@ import { Dialog } from "@/src/components/Dialog";
 import { Text } from "@/src/components/Text";
 import { useAppSelector } from "@/src/hooks/store";
 import { selectFormatters } from "@/src/store/selectors/common";
+import { SMALL_GAP } from "@/src/ui/styles/layout";
 
-import { ChoiceChip } from "./ChoiceChip";
+import { ClockDial } from "./ClockDial";
+import { TimeSegment } from "./TimeSegment";
 
-const COLUMN_COUNT = 6;
-const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
-const MINUTES = Array.from({ length: 12 }, (_, index) => index * 5);
+const DIAL_INDEXES = Array.from({ length: 12 }, (_, index) => index);
+const MINUTE_STEP = 5;
+
+/** A 24-hour clock has halves too, because two rings of 48-point targets do not fit a phone. */
+const HALF_DAYS = [
+  { firstHour: 0, text12: "AM", text24: "0–11" },
+  { firstHour: 12, text12: "PM", text24: "12–23" },
+];
 
 function padNumber(value: number): string {
   return `${value}`.padStart(2, "0");
-}
-
-interface ChoiceGridProps {
-  title: string;
-  values: number[];
-  selectedValue: number;
-  getText: (value: number) => string;
-  getLabel: (value: number) => string;
-  onSelect: (value: number) => void;
-}
-
-function ChoiceGrid(props: ChoiceGridProps): ReactNode {
-  const { title, values, selectedValue, getText, getLabel, onSelect } = props;
-  return (
-    <View>
-      <Text variant="captionBold" color="onSurfaceVariant">
-        {title}
-      </Text>
-      <View role="radiogroup" aria-label={title} style={styles.grid}>
-        {values.map((value) => (
-          <View key={value} style={styles.cell}>
-            <ChoiceChip
-              role="radio"
-              label={getLabel(value)}
-              text={getText(value)}
-              isSelected={value === selectedValue}
-              onPress={() => onSelect(value)}
-            />
-          </View>
-        ))}
-      </View>
-    </View>
-  );
 }
 
 interface TimePickerDialogProps {
@@ -56,17 +30,42 @@ interface TimePickerDialogProps {
   onDismiss: () => void;
 }
 
-/** Picks a time in steps of five minutes, on the device's 12-hour or 24-hour clock. */
+/** Picks the hour and then the minute on a dial, on the device's 12-hour or 24-hour clock. */
 export function TimePickerDialog(props: TimePickerDialogProps): ReactNode {
   const { title, initialMinuteOfDay, onConfirm, onDismiss } = props;
   const [hour, setHour] = useState(Math.floor(initialMinuteOfDay / 60));
   const [minute, setMinute] = useState(initialMinuteOfDay % 60);
+  const [isEditingHour, setIsEditingHour] = useState(true);
   const { formatMinuteOfDay } = useAppSelector(selectFormatters);
   const uses24HourClock = useAppSelector((state) => state.environment.uses24HourClock);
   const minuteOfDay = hour * 60 + minute;
-  const hourGroups = uses24HourClock
-    ? { Hour: HOURS }
-    : { AM: HOURS.slice(0, 12), PM: HOURS.slice(12) };
+  const firstDialHour = hour < 12 ? 0 : 12;
+
+  function formatHour(value: number): string {
+    return uses24HourClock ? padNumber(value) : `${value % 12 || 12}`;
+  }
+
+  const hourDial = {
+    label: "Hour",
+    options: DIAL_INDEXES.map((index) => ({
+      text: formatHour(firstDialHour + index),
+      label: formatMinuteOfDay((firstDialHour + index) * 60),
+    })),
+    selectedIndex: hour % 12,
+    onSelect(index: number) {
+      setHour(firstDialHour + index);
+      setIsEditingHour(false);
+    },
+  };
+  const minuteDial = {
+    label: "Minute",
+    options: DIAL_INDEXES.map((index) => ({
+      text: padNumber(index * MINUTE_STEP),
+      label: `${index * MINUTE_STEP} minutes past`,
+    })),
+    selectedIndex: minute / MINUTE_STEP,
+    onSelect: (index: number) => setMinute(index * MINUTE_STEP),
+  };
 
   return (
     <Dialog
@@ -77,31 +76,47 @@ export function TimePickerDialog(props: TimePickerDialogProps): ReactNode {
       }}
       onDismiss={onDismiss}
     >
-      {Object.entries(hourGroups).map(([groupTitle, hours]) => (
-        <ChoiceGrid
-          key={groupTitle}
-          title={groupTitle}
-          values={hours}
-          selectedValue={hour}
-          getText={(value) => (uses24HourClock ? padNumber(value) : `${value % 12 || 12}`)}
-          getLabel={(value) => formatMinuteOfDay(value * 60)}
-          onSelect={setHour}
-        />
-      ))}
-      <ChoiceGrid
-        title="Minute"
-        values={MINUTES}
-        selectedValue={minute}
-        getText={padNumber}
-        getLabel={(value) => `${padNumber(value)} minutes past`}
-        onSelect={setMinute}
-      />
+      <View style={styles.header}>
+        <View role="radiogroup" aria-label="Part to change" style={[styles.group, styles.time]}>
+          <TimeSegment
+            label={`Hour, ${formatHour(hour)}`}
+            text={formatHour(hour)}
+            variant="title"
+            isSelected={isEditingHour}
+            onPress={() => setIsEditingHour(true)}
+          />
+          <Text aria-hidden variant="title" style={styles.colon}>
+            :
+          </Text>
+          <TimeSegment
+            label={`Minute, ${padNumber(minute)}`}
+            text={padNumber(minute)}
+            variant="title"
+            isSelected={!isEditingHour}
+            onPress={() => setIsEditingHour(false)}
+          />
+        </View>
+        <View role="radiogroup" aria-label="Half of the day" style={styles.group}>
+          {HALF_DAYS.map(({ firstHour, text12, text24 }) => (
+            <TimeSegment
+              key={firstHour}
+              label={uses24HourClock ? `Hours ${text24}` : text12}
+              text={uses24HourClock ? text24 : text12}
+              variant="smallBold"
+              isSelected={firstHour === firstDialHour}
+              onPress={() => setHour(firstHour + (hour % 12))}
+            />
+          ))}
+        </View>
+      </View>
+      <ClockDial {...(isEditingHour ? hourDial : minuteDial)} />
     </Dialog>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: "row", flexWrap: "wrap", marginHorizontal: -8, marginTop: 4 },
-  // Rounded down, so that six cells never exceed the row.
-  cell: { flexDirection: "row", width: `${Math.floor(1000 / COLUMN_COUNT) / 10}%` },
+  header: { flexDirection: "row", alignItems: "center", gap: SMALL_GAP },
+  group: { flex: 4, flexDirection: "row", gap: 4 },
+  time: { flex: 5, minHeight: 60 },
+  colon: { alignSelf: "center" },
 });

@@ -25,11 +25,23 @@ it("gives each weekday its full name and checked state", async () => {
   ]);
 });
 
+it("picks an hour and then a minute", async () => {
+  const { store } = await openCalls();
+
+  await pressControl("button", "Start time, 09:00");
+  await pressControl("radio", "08:00");
+  await pressControl("radio", "45 minutes past");
+  await pressControl("button", "Set to 08:45");
+
+  expect(store.getState().callSettings.startMinute).toBe(525);
+});
+
 it("picks an afternoon time on a 12-hour clock", async () => {
   const getLocale = () => ({ languageTag: "en-US", uses24HourClock: false });
   const { store } = await openCalls({ services: { device: createFakeDevice({ getLocale }) } });
 
   await pressControl("button", /Start time, 9:00\sAM/);
+  await pressControl("radio", "PM");
   await pressControl("radio", /^12:00\sPM/);
   await pressControl("radio", "30 minutes past");
   await pressControl("button", /Set to 12:30\sPM/);
