@@ -109,6 +109,33 @@ describe("writing", () => {
     });
   });
 
+  it("removes the history on erase although storage is full", async () => {
+    const storage = createUsedStorage();
+    const { store } = await createTestStore({ services: { storage } });
+    jest.spyOn(storage, "writeEntries").mockRejectedValue(new Error("Disk full"));
+
+    store.dispatch(dataErased());
+    await store.dispatch(flushStorage());
+
+    expect(storage.values.has("history:2027-01:0000")).toBe(false);
+  });
+
+  it("removes on erase a page that a failed write left in storage", async () => {
+    const { store, services } = await createTestStore();
+    const { storage } = services;
+    jest.spyOn(storage, "writeEntries").mockImplementationOnce(async ([[key, value]]) => {
+      storage.values.set(key, value);
+      throw new Error("Disk full");
+    });
+    store.dispatch(sessionSaved(createSession()));
+    await store.dispatch(flushStorage());
+
+    store.dispatch(dataErased());
+    await store.dispatch(flushStorage());
+
+    expect((await restart(storage)).history).toEqual([]);
+  });
+
   it("keeps the entitlement on erase", async () => {
     const state = createOnboardedState({ entitlement: LIFETIME_ENTITLEMENT });
     const { store } = await createTestStore({ state });
