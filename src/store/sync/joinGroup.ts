@@ -8,7 +8,7 @@ import { catAdopted } from "@/src/store/slices/catSlice";
 import { groupJoined, syncSwitched } from "@/src/store/slices/syncSlice";
 import type { AppThunk } from "@/src/store/types";
 
-import { SyncError } from "./failures";
+import { SyncCancelledError, SyncError } from "./failures";
 import { selectMembership } from "./selectors";
 
 type Credentials = ApiSchemas["Credentials"];
@@ -25,18 +25,27 @@ export function declineInvitation({ deviceId, token }: Credentials): AppThunk<Pr
     api.unlinkDevice(token, deviceId).catch(() => {});
 }
 
-export function acceptInvitation(invitation: Invitation): AppThunk<Promise<void>> {
+/** Stores the token and starts the membership. `cat`, if any, replaces this device's cat. */
+function joinGroup(credentials: Credentials, cat: Cat | null): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { services }) => {
-    const { deviceId, token, cat } = invitation;
+    const { deviceId, token } = credentials;
     try {
       await services.token.writeToken(deviceId, token);
     } catch {
-      void dispatch(declineInvitation(invitation));
+      void dispatch(declineInvitation(credentials));
       throw new SyncError("tokenUnavailable");
     }
     dispatch(groupJoined({ deviceId }));
     if (cat) dispatch(catAdopted(cat));
     await dispatch(flushStorage());
+  };
+}
+
+export function acceptInvitation(invitation: Invitation): AppThunk<Promise<void>> {
+  return (dispatch, getState) => {
+    const { cat } = getState();
+    // With `updatedAt` 0, this device's cat loses to a group's cat that is uploaded later.
+    return dispatch(joinGroup(invitation, invitation.cat ?? (cat && { ...cat, updatedAt: 0 })));
   };
 }
 
@@ -60,7 +69,13 @@ export function turnSyncOn(): AppThunk<Promise<void>> {
         dispatch(syncSwitched({ isOn: true }));
         return;
       }
+      const { install } = getState();
       const credentials = await api.registerDevice({ kind: device.kind });
-      await dispatch(acceptInvitation({ ...credentials, cat: null }));
+      const wasErased = getState().install !== install;
+      if (wasErased || selectMembership(getState())) {
+        void dispatch(declineInvitation(credentials));
+        throw new SyncCancelledError();
+      }
+      await dispatch(joinGroup(credentials, null));
     });
 }

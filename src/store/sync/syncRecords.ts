@@ -7,6 +7,7 @@ import {
 import { getUploadBatches, type UploadItem } from "@/src/lib/sync/uploadBatches";
 import { hasErrorCode } from "@/src/services/apiService";
 import { recordsMerged } from "@/src/store/actions";
+import { flushStorage } from "@/src/store/persistence/thunks";
 import {
   cursorReceived,
   fullSyncRequested,
@@ -111,10 +112,12 @@ export function syncRecords(signal?: AbortSignal): AppThunk<Promise<{ hasFailed:
     getTaskQueue("sync")(async () => {
       if (signal?.aborted) return { hasFailed: false };
       try {
-        await dispatch(exchangeRecords()).catch((error: unknown) => {
+        await dispatch(exchangeRecords()).catch(async (error: unknown) => {
           if (!hasErrorCode(error, "cursorAhead")) throw error;
           // The server's database was restored from a backup.
           dispatch(fullSyncRequested());
+          // The next pull can make the old cursor valid again, so a restart must not find it.
+          await dispatch(flushStorage());
           return dispatch(exchangeRecords());
         });
         dispatch(syncSucceeded({ time: clock.getTime() }));

@@ -2,6 +2,7 @@ import { ApiError } from "@/src/services/apiService";
 import { dataErased } from "@/src/store/actions";
 import { updateCat } from "@/src/store/cat/thunks";
 import { sessionSaved } from "@/src/store/slices/historySlice";
+import { SyncCancelledError } from "@/src/store/sync/failures";
 import { declineInvitation, redeemLinkCode, turnSyncOn } from "@/src/store/sync/joinGroup";
 import {
   createLinkCode,
@@ -22,6 +23,7 @@ import {
   launchLinkedDevice,
   launchSyncedDevice,
   linkDevices,
+  rejectPushes,
   restartDevice,
   type TestDevice,
 } from "@/test/syncDevices";
@@ -43,6 +45,22 @@ describe("joining", () => {
     const cat = createCat({ name: "Tofu", updatedAt: TEST_START_TIME + 60_000 });
 
     const tablet = await launchLinkedDevice(phone, { cat });
+
+    expect([phone, tablet].map(({ store }) => store.getState().cat?.name)).toEqual([
+      "Miso",
+      "Miso",
+    ]);
+  });
+
+  it("keeps the group's cat, even if it is uploaded only after this device has joined", async () => {
+    const phone = await launchDevice();
+    rejectPushes(phone, new ApiError("unreachable"), () => true);
+    await phone.store.dispatch(turnSyncOn());
+    const cat = createCat({ name: "Tofu", updatedAt: TEST_START_TIME + 60_000 });
+    const tablet = await launchLinkedDevice(phone, { cat });
+
+    await goOnline(phone);
+    await jest.advanceTimersByTimeAsync(10_000);
 
     expect([phone, tablet].map(({ store }) => store.getState().cat?.name)).toEqual([
       "Miso",
@@ -219,6 +237,18 @@ describe("erasing local data", () => {
     await flushPromises();
 
     expect(tablet.store.getState().cat).toBeNull();
+  });
+
+  it("leaves sync off if a registration completes afterwards", async () => {
+    const phone = await launchDevice();
+    phone.services.api.setInterceptor(({ name }, send) => {
+      if (name === "registerDevice") phone.store.dispatch(dataErased());
+      return send();
+    });
+
+    await expect(phone.store.dispatch(turnSyncOn())).rejects.toThrow(SyncCancelledError);
+
+    expect(selectSyncPhase(phone.store.getState())).toBe("off");
   });
 
   it("says so if the cloud copy could not be reached", async () => {

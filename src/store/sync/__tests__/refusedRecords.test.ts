@@ -1,5 +1,6 @@
 import { ApiError } from "@/src/services/apiService";
 import { updateCat } from "@/src/store/cat/thunks";
+import { deletePattern } from "@/src/store/patterns/thunks";
 import { sessionSaved } from "@/src/store/slices/historySlice";
 import { turnSyncOn } from "@/src/store/sync/joinGroup";
 import { selectSyncPhase } from "@/src/store/sync/selectors";
@@ -78,7 +79,7 @@ describe("refused records", () => {
 
 describe("a full group", () => {
   async function launchFullGroup() {
-    const phone = await launchSyncedDevice();
+    const phone = await launchSyncedDevice({ patterns: [createPattern()] });
     const tablet = await launchLinkedDevice(phone);
     rejectPushes(phone, new ApiError("recordLimitReached"), ({ sessions }) => sessions.length > 0);
     phone.store.dispatch(sessionSaved(createSession()));
@@ -90,6 +91,15 @@ describe("a full group", () => {
     const { phone } = await launchFullGroup();
 
     expect(phone.store.getState().syncStatus.failure).toEqual({ reason: "recordLimitReached" });
+  });
+
+  it("still copies the deletion of a pattern", async () => {
+    const { phone, tablet } = await launchFullGroup();
+
+    phone.store.dispatch(deletePattern(phone.store.getState().patterns[0].id));
+    await flushPromises();
+
+    expect(tablet.store.getState().patterns).toMatchObject([{ deleted: true }]);
   });
 
   it.each([

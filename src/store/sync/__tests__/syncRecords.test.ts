@@ -6,6 +6,7 @@ import { feelingSaved, sessionSaved } from "@/src/store/slices/historySlice";
 import { patternSaved } from "@/src/store/slices/patternsSlice";
 import { syncSwitched } from "@/src/store/slices/syncSlice";
 import { turnSyncOn } from "@/src/store/sync/joinGroup";
+import { syncRecords } from "@/src/store/sync/syncRecords";
 import { flushPromises } from "@/test/createTestStore";
 import {
   createCat,
@@ -220,5 +221,27 @@ describe("a restored server database", () => {
 
     expect(getServerGroup(phone).getRecords().sessions).toHaveLength(1);
     expect(phone.store.getState().history).toHaveLength(1);
+  });
+
+  it("is pulled again only once storage no longer holds the old cursor", async () => {
+    const phone = await launchSyncedDevice();
+    const restoreBackup = getServerGroup(phone).createBackup();
+    phone.store.dispatch(sessionSaved(createSession()));
+    await flushPromises();
+    await phone.store.dispatch(flushStorage());
+    restoreBackup();
+    const storedCursors: unknown[] = [];
+    phone.services.api.setInterceptor(({ name, parameters }, send) => {
+      if (name === "pullRecords" && parameters[1] === null) {
+        storedCursors.push(
+          JSON.parse(phone.services.storage.values.get("sync")!).membership.cursor,
+        );
+      }
+      return send();
+    });
+
+    await phone.store.dispatch(syncRecords());
+
+    expect(storedCursors).toEqual([null]);
   });
 });
