@@ -22,11 +22,13 @@ interface LetterInput {
   storedLetters: Letter[];
   catCreatedAt: number;
   now: number;
+  /** Whether to replace a stored letter that is about as many records, but different ones. */
+  winsTie: boolean;
 }
 
 /** Returns the letters that are due and either missing from `storedLetters` or outdated. */
 export function generateDueLetters(input: LetterInput): Letter[] {
-  const { sourcesByWeek, storedLetters, catCreatedAt, now } = input;
+  const { sourcesByWeek, storedLetters, catCreatedAt, now, winsTie } = input;
   const storedByWeekStart = new Map(storedLetters.map((letter) => [letter.weekStart, letter]));
   const lastWeek = getLastDueWeek(now);
   const firstEmptyWeek = Math.max(
@@ -43,7 +45,7 @@ export function generateDueLetters(input: LetterInput): Letter[] {
     const sourceHash = getSourceHash(week, previousWeek);
     const weekStart = getWeekStart(weekNumber);
     const stored = storedByWeekStart.get(weekStart);
-    if (stored && !isSourceHashOutdated(stored.sourceHash, sourceHash)) continue;
+    if (stored && !isSourceHashOutdated(stored.sourceHash, sourceHash, winsTie)) continue;
 
     const text = generateLetterText(weekNumber, week.entries, previousWeek.entries);
     const updatedAt = getNextUpdatedAt(stored, now);

@@ -52,9 +52,15 @@ export function getSourceHash(week: WeekSource, previousWeek: WeekSource): strin
 /**
  * Records are never deleted, so a stored letter with a higher record count came from a device that
  * has records which this one lacks. Keeping it stops two devices from overwriting each other.
+ * `winsTie` decides between different hashes with the same count.
  */
-export function isSourceHashOutdated(storedHash: string, localHash: string): boolean {
+export function isSourceHashOutdated(
+  storedHash: string,
+  localHash: string,
+  winsTie: boolean,
+): boolean {
   if (storedHash === localHash) return false;
   const storedCount = Number(/^(\d+)-/.exec(storedHash)?.[1] ?? 0);
-  return Number.parseInt(localHash, 10) >= storedCount;
+  const localCount = Number.parseInt(localHash, 10);
+  return localCount === storedCount ? winsTie : localCount > storedCount;
 }

@@ -8,10 +8,24 @@ import type { ListenerContext } from "@/src/store/types";
 import { selectLastDueWeek } from "./selectors";
 import { generateLetters } from "./thunks";
 
-export function startLetterListeners({ dispatch, startListening }: ListenerContext): void {
+export function startLetterListeners({
+  dispatch,
+  getState,
+  startListening,
+}: ListenerContext): void {
   startListening({
-    matcher: isAnyOf(appForegrounded, recordsMerged, catAdopted),
+    matcher: isAnyOf(appForegrounded, catAdopted),
     effect: () => dispatch(generateLetters()),
+  });
+
+  // Two devices that each have a session which never syncs would otherwise answer each other's
+  // letter without end.
+  startListening({
+    actionCreator: recordsMerged,
+    effect(_action, { getOriginalState }) {
+      const hasHistoryChanged = getState().history !== getOriginalState().history;
+      dispatch(generateLetters({ winsTie: hasHistoryChanged }));
+    },
   });
 
   // Monday 08:00 in an open app.

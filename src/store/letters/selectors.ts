@@ -23,13 +23,13 @@ export const selectLetters = createSelector(
   },
 );
 
-function selectLatestLetter(state: RootState): Letter | undefined {
+export function selectLatestLetter(state: RootState): Letter | undefined {
   return selectLetters(state)[0];
 }
 
 export function selectHasUnreadLetter(state: RootState): boolean {
   const letter = selectLatestLetter(state);
-  return letter !== undefined && letter.weekStart > (state.letters.lastReadWeekStart ?? "");
+  return letter !== undefined && letter.weekStart !== state.letters.lastReadWeekStart;
 }
 
 /** Returns the letter of `weekStart` with Plus, and the latest letter otherwise. */

@@ -29,8 +29,8 @@ export const lettersSlice = createSlice({
       mergeLetters(state, action.payload, "backup");
     },
     /** The payload is the letter's `weekStart`. */
-    letterRead(state, { payload: weekStart }: PayloadAction<string>) {
-      if (weekStart > (state.lastReadWeekStart ?? "")) state.lastReadWeekStart = weekStart;
+    latestLetterRead(state, { payload: weekStart }: PayloadAction<string>) {
+      state.lastReadWeekStart = weekStart;
     },
   },
   extraReducers: (builder) => {
@@ -40,4 +40,4 @@ export const lettersSlice = createSlice({
   },
 });
 
-export const { lettersSaved, letterRead } = lettersSlice.actions;
+export const { lettersSaved, latestLetterRead } = lettersSlice.actions;

@@ -8,7 +8,7 @@ import { createTestStore, type TestStoreOptions } from "@/test/createTestStore";
 import { createFakeClock } from "@/test/fakes/fakeClock";
 import { createFakeDevice } from "@/test/fakes/fakeDevice";
 import { createFakeLifecycle } from "@/test/fakes/fakeLifecycle";
-import { createCat, createRecordSet } from "@/test/fixtures";
+import { createCat, createRecordSet, TEST_START_TIME } from "@/test/fixtures";
 import { createEntries, createEntry } from "@/test/historyFixtures";
 import { createOnboardedState } from "@/test/storedState";
 
@@ -177,6 +177,30 @@ describe("regeneration", () => {
     expect(receiver.getState().letters.items).toEqual(sender.getState().letters.items);
   });
 
+  it("keeps a synced letter about as many sessions if the history is unchanged", async () => {
+    const { store: sender } = await launch(
+      { history: [createEntry("2027-01-06T10:00")] },
+      { clock: createFakeClock(TEST_START_TIME + 1) },
+    );
+    const { store: receiver } = await launch({ history });
+
+    mergeEntries(receiver, [], sender);
+
+    expect(receiver.getState().letters.items).toEqual(sender.getState().letters.items);
+  });
+
+  it("replaces a synced letter about fewer sessions", async () => {
+    const clock = createFakeClock(TEST_START_TIME + 1);
+    const { store: sender } = await launch({ history }, { clock });
+    const { store: receiver } = await launch({
+      history: [...history, createEntry("2027-01-06T10:00")],
+    });
+
+    mergeEntries(receiver, [], sender);
+
+    expect(receiver.getState().letters.items[0].sourceHash).toMatch(/^4-/);
+  });
+
   it("settles on two devices after one exchange", async () => {
     const { store: first } = await launch({ history });
     const { store: second } = await launch({ history: [createEntry("2027-01-06T10:00", "same")] });
@@ -203,6 +227,16 @@ describe("selectHasUnreadLetter", () => {
     store.dispatch(markLetterOpened(weekStart));
 
     expect(selectHasUnreadLetter(store.getState())).toBe(expected);
+  });
+
+  it("reports a new letter after one was opened while this clock was a year ahead", async () => {
+    const clock = createFakeClock(Date.parse("2028-01-17T08:00:00+01:00"));
+    const { store } = await launch({}, { clock });
+    store.dispatch(markLetterOpened("2028-01-10"));
+
+    clock.setTime(NEXT_MONDAY);
+
+    expect(selectHasUnreadLetter(store.getState())).toBe(true);
   });
 
   it("ignores a letter from a device whose clock is ahead", async () => {
