@@ -1,18 +1,14 @@
-import * as v from "valibot";
-
-import { catSchema } from "./cat";
-import { feelingSchema } from "./feeling";
-import { letterSchema } from "./letter";
-import { patternSchema } from "./pattern";
-import { sessionSchema } from "./session";
-
-export const recordSetSchema = v.object({
-  cat: v.nullable(catSchema),
-  patterns: v.array(patternSchema),
-  sessions: v.array(sessionSchema),
-  feelings: v.array(feelingSchema),
-  letters: v.array(letterSchema),
-});
+import type { Cat } from "./cat";
+import type { Feeling } from "./feeling";
+import type { Letter } from "./letter";
+import type { Pattern } from "./pattern";
+import type { Session } from "./session";
 
 /** The records that a backup or a sync page carries. */
-export type RecordSet = v.InferOutput<typeof recordSetSchema>;
+export interface RecordSet {
+  cat: Cat | null;
+  patterns: Pattern[];
+  sessions: Session[];
+  feelings: Feeling[];
+  letters: Letter[];
+}

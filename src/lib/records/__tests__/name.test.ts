@@ -33,6 +33,10 @@ describe("getNameError", () => {
     expect(getNameError("a".repeat(21))).toBe("Keep it to 20 characters or fewer.");
   });
 
+  it("rejects a direction mark alone", () => {
+    expect(getNameError("\u200F")).toBe("Please enter a name.");
+  });
+
   it("rejects whitespace only", () => {
     expect(getNameError(" \u200B ")).toBe("Please enter a name.");
   });
