@@ -18,6 +18,8 @@ from purrtide_server.health.router import router as health_router
 from purrtide_server.link_codes.router import router as link_codes_router
 from purrtide_server.live.listener import NotificationListener
 from purrtide_server.live.router import router as live_router
+from purrtide_server.no_store import NoStoreMiddleware
+from purrtide_server.rate_limits.service import purge_windows_periodically
 from purrtide_server.records.router import router as records_router
 from purrtide_server.settings import Settings
 from purrtide_server.statistics.router import router as statistics_router
@@ -36,12 +38,16 @@ VERSIONED_ROUTERS = (
 async def manage_connections(app: FastAPI) -> AsyncIterator[None]:
     engine = app.state.engine = create_engine(app.state.settings)
     listener = app.state.listener = NotificationListener(app.state.settings)
-    listener_task = asyncio.create_task(listener.run())
+    tasks = [
+        asyncio.create_task(listener.run()),
+        asyncio.create_task(purge_windows_periodically(engine)),
+    ]
     await listener.first_attempt_finished.wait()
     yield
-    listener_task.cancel()
-    with suppress(asyncio.CancelledError):
-        await listener_task
+    for task in tasks:
+        task.cancel()
+        with suppress(asyncio.CancelledError):
+            await task
     await engine.dispose()
 
 
@@ -68,6 +74,7 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     app = create_api()
     app.state.settings = settings
     app.add_middleware(BodyLimitMiddleware, max_bytes=settings.max_body_bytes)
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(GZipMiddleware, compresslevel=3)
     app.add_middleware(
         CORSMiddleware,

@@ -1,3 +1,6 @@
+import time
+from collections.abc import Callable
+
 import pytest
 from fastapi.testclient import TestClient
 
@@ -11,6 +14,13 @@ from tests.support.device import (
 )
 from tests.support.records import create_cat, create_record_set, create_session
 from tests.support.workers import Workers
+
+
+def wait_until(condition: Callable[[], bool], timeout_seconds: float = 30) -> None:
+    deadline = time.monotonic() + timeout_seconds
+    while not condition():
+        assert time.monotonic() < deadline, f"condition is false after {timeout_seconds} seconds"
+        time.sleep(0.01)
 
 
 def test_rejects_a_body_above_2_mebibytes(client: TestClient) -> None:
@@ -131,13 +141,19 @@ def test_rate_limit_resets_after_an_hour(workers: Workers, database: Database) -
     assert send_registration(client).status_code == 201
 
 
-def test_purges_expired_rate_limit_windows(workers: Workers, database: Database) -> None:
+def test_purges_only_expired_windows_without_a_request(
+    workers: Workers, database: Database, monkeypatch: pytest.MonkeyPatch
+) -> None:
     register_device(workers.start("192.0.2.1"))
     database.execute("UPDATE rate_limit_windows SET expires_at = expires_at - interval '1 hour'")
-
     register_device(workers.start("192.0.2.2"))
+    monkeypatch.setattr("purrtide_server.rate_limits.service.PURGE_INTERVAL_SECONDS", 0.01)
+    query = "SELECT expires_at > now() FROM rate_limit_windows"
 
-    assert database.execute("SELECT count(*) FROM rate_limit_windows") == [(1,)]
+    workers.start()
+    wait_until(lambda: (False,) not in database.execute(query))
+
+    assert database.execute(query) == [(True,)]
 
 
 def test_stores_no_client_address(workers: Workers, database: Database) -> None:

@@ -164,3 +164,7 @@ def test_withheld_feeling_reaches_the_device_that_pushes_its_session(
     tablet.push(sessions=[create_session()])
 
     assert tablet.pull()["feelings"] == [create_feeling()]
+
+
+def test_forbids_caching_of_a_page(phone: Device) -> None:
+    assert phone.send_pull().headers["Cache-Control"] == "no-store"

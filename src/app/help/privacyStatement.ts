@@ -36,7 +36,7 @@ export const PRIVACY_SECTIONS: PrivacySection[] = [
     paragraphs: [
       "Sync copies your cat, feelings, patterns, letters and sessions to our server. A session includes when it began, its time zone offset, its length and pattern, and what started it, such as a call or the widget.",
       "For each linked device, the server keeps a random ID, whether it's a phone, tablet or computer, and when it was linked and last synced. The copy is not end-to-end encrypted, so the server can read it.",
-      "Turning sync off keeps the copy. Deleting it under Cloud sync, or unlinking the last device, removes it. Only the random IDs, device kinds and dates can remain, so that unlinked devices stay out.",
+      "Turning sync off keeps the copy. Deleting it under Cloud sync, or unlinking the last device, removes it. Only the random IDs, device kinds and dates can remain, so that unlinked devices stay out. The server's own backups hold the copy until they expire.",
     ],
   },
   {
