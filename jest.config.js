@@ -34,6 +34,7 @@ function createNativeProject(platform, testMatch) {
 
 module.exports = {
   testTimeout: 60_000,
+  maxWorkers: "100%",
   workerIdleMemoryLimit: "1500MB",
   projects: [
     {

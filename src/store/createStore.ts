@@ -1,10 +1,8 @@
 import { configureStore, createListenerMiddleware, type Store } from "@reduxjs/toolkit";
-import { PERSIST, REHYDRATE } from "redux-persist/lib/constants";
 
 import { createTaskQueue, type TaskQueue } from "@/src/lib/createTaskQueue";
 import type { Services } from "@/src/services/services";
 
-import { recordsMerged } from "./actions";
 import { startBillingListeners } from "./billing/listeners";
 import { startCallListeners } from "./calls/listeners";
 import { startHealthListeners } from "./health/listeners";
@@ -36,9 +34,6 @@ const LISTENER_STARTERS = [
   startLifecycleListeners,
 ];
 
-/** Redux Toolkit's development checks would traverse these on each action. */
-const LARGE_STATE_PATHS = ["calls", "history", "letters", "sync"];
-
 /** Creates the store, subscribes each feature to its services, and starts loading stored state. */
 export function createStore(services: Services): AppStore {
   const { persistedReducer, persistence } = createPersistence(services.storage, () => store);
@@ -57,11 +52,9 @@ export function createStore(services: Services): AppStore {
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
         thunk: { extraArgument: context },
+        // These checks traverse the whole history on each action. Each write is validated instead.
         immutableCheck: false,
-        serializableCheck: {
-          ignoredActions: [PERSIST, REHYDRATE, recordsMerged.type],
-          ignoredPaths: LARGE_STATE_PATHS,
-        },
+        serializableCheck: false,
       }).prepend(listeners.middleware),
   });
 

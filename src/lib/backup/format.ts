@@ -9,6 +9,7 @@ import { timestampSchema } from "@/src/lib/records/fields";
 import { letterSchema } from "@/src/lib/records/letter";
 import { patternSchema } from "@/src/lib/records/pattern";
 import { sessionSchema } from "@/src/lib/records/session";
+import { getByteLength, MAX_STORED_VALUE_BYTES } from "@/src/lib/storageLimit";
 
 export const BACKUP_FORMAT = "purrtide-backup";
 export const BACKUP_VERSION = 1;
@@ -33,6 +34,32 @@ const historyRowSchema = v.strictTuple([
   v.nullable(v.strictTuple([feeling.value, feeling.at, feeling.updatedAt])),
 ]);
 
+/** A pattern with `builtIn: true` would be usable without Plus. */
+const customPatternSchema = v.pipe(
+  patternSchema,
+  v.check(({ builtIn }) => !builtIn, "Expected builtIn to be false"),
+);
+
+const weeklyLetterSchema = v.pipe(
+  letterSchema,
+  v.check(({ weekStart }) => isMonday(parseISO(weekStart)), "Expected a Monday as weekStart"),
+);
+
+/** Each list is stored as one value, together with the device's own records. */
+const MAX_LIST_BYTES = MAX_STORED_VALUE_BYTES / 2;
+
+function createListSchema<Item>(
+  itemSchema: v.GenericSchema<unknown, Item>,
+): v.GenericSchema<unknown, Item[]> {
+  return v.pipe(
+    v.array(itemSchema),
+    v.check(
+      (items) => getByteLength(JSON.stringify(items)) <= MAX_LIST_BYTES,
+      `Expected at most ${MAX_LIST_BYTES} bytes`,
+    ),
+  );
+}
+
 export const headerSchema = v.object({
   format: v.literal(BACKUP_FORMAT),
   version: v.optional(v.unknown()),
@@ -43,19 +70,8 @@ export const backupFileSchema = v.object({
   version: v.literal(BACKUP_VERSION),
   exportedAt: timestampSchema,
   cat: v.nullable(catSchema),
-  // A pattern with `builtIn: true` would be usable without Plus.
-  patterns: v.array(
-    v.pipe(
-      patternSchema,
-      v.check(({ builtIn }) => !builtIn, "Expected builtIn to be false"),
-    ),
-  ),
-  letters: v.array(
-    v.pipe(
-      letterSchema,
-      v.check(({ weekStart }) => isMonday(parseISO(weekStart)), "Expected a Monday as weekStart"),
-    ),
-  ),
+  patterns: createListSchema(customPatternSchema),
+  letters: createListSchema(weeklyLetterSchema),
   history: v.array(historyRowSchema),
 });
 

@@ -1,6 +1,7 @@
 import * as v from "valibot";
 
 import { hasSameItems } from "@/src/lib/hasSameItems";
+import { getByteLength, MAX_STORED_VALUE_BYTES } from "@/src/lib/storageLimit";
 import type { StorageEntry } from "@/src/services/storageService";
 
 import { getFirstChangedMonth, splitHistory } from "./historyPages";
@@ -16,10 +17,14 @@ interface StorageChanges {
   removedKeys: string[];
 }
 
-/** Throws for a value that `readStoredState` would reject, which would block the next launch. */
+/** Throws for a value that could not be read again, which would block the next launch. */
 function serializeSlice(name: keyof StoredState, value: unknown): string {
   v.parse(storedStateSchema.entries[name], value);
-  return JSON.stringify(value);
+  const text = JSON.stringify(value);
+  if (getByteLength(text) > MAX_STORED_VALUE_BYTES) {
+    throw new Error(`Slice ${name} exceeds ${MAX_STORED_VALUE_BYTES} bytes`);
+  }
+  return text;
 }
 
 function getHistoryChanges(previous: StoredState | null, next: StoredState): StorageChanges {

@@ -94,6 +94,14 @@ describe("parseBackup", () => {
     expect(parseBackup(text).error).toEqual({ cause: "damaged", section: "patterns", index: 0 });
   });
 
+  it("rejects more patterns than the device can store", () => {
+    const patterns = Array.from({ length: 10_000 }, () => createPattern());
+
+    const { error } = parseBackup(createBackupText({ patterns }));
+
+    expect(error).toEqual({ cause: "damaged", section: "patterns" });
+  });
+
   it.each(["2027-02-31", "2027-01-12"])("rejects a letter whose weekStart is %s", (weekStart) => {
     const letter = { weekStart, text: "Hello", full: true, sourceHash: "", updatedAt: 1 };
 

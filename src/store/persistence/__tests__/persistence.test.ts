@@ -4,7 +4,7 @@ import { createStore } from "@/src/store/createStore";
 import { sessionSaved } from "@/src/store/slices/historySlice";
 import { createTestServices, createTestStore } from "@/test/createTestStore";
 import { createFakeStorage } from "@/test/fakes/fakeStorage";
-import { createRecordSet, createSession, TEST_START_TIME } from "@/test/fixtures";
+import { createPattern, createRecordSet, createSession, TEST_START_TIME } from "@/test/fixtures";
 import {
   createOnboardedState,
   createStorageEntries,
@@ -89,6 +89,16 @@ describe("writing", () => {
     const { store, services } = await createTestStore();
 
     store.dispatch(sessionSaved(createSession({ durationSec: Number.NaN })));
+    await store.dispatch(flushStorage());
+
+    expect((await restart(services.storage)).storage.isLoaded).toBe(true);
+  });
+
+  it("refuses to write a value that Android could not read", async () => {
+    const { store, services } = await createTestStore();
+    const patterns = Array.from({ length: 15_000 }, () => createPattern());
+
+    store.dispatch(recordsMerged({ records: createRecordSet({ patterns }), origin: "sync" }));
     await store.dispatch(flushStorage());
 
     expect((await restart(services.storage)).storage.isLoaded).toBe(true);
