@@ -25,7 +25,6 @@ export function createFakeAudio(clock: FakeClock) {
 
   const backend: AudioBackend = {
     resumesAfterInterruption: true,
-    configureAudioMode: async () => {},
     async getTrackUri(plan) {
       renderedPlans.push(plan);
       return String(getTrackSeconds(plan));
@@ -56,7 +55,7 @@ export function createFakeAudio(clock: FakeClock) {
     /** Returns `track` and the name of each other sound that can be heard. */
     getAudibleSources: () =>
       getPlayingPlayers()
-        .filter((player) => !player.muted && player.volume > 0)
+        .filter((player) => player.volume > 0)
         .map((player) => player.source),
     hasFocus: () => getPlayingPlayers().length > 0,
     setPlayBehavior(behavior: PlayBehavior) {

@@ -10,7 +10,6 @@ export type PlayBehavior = "plays" | "throws" | "isIgnored";
 /** An expo-audio player on the fake clock. Like the real one, it throws when used after release. */
 export class FakePlayer implements Player {
   loop = false;
-  muted = false;
   volume = 1;
   isReleased = false;
   lockScreenMetadata: AudioMetadata | null = null;

@@ -5,7 +5,7 @@ import { createExpoAudioBackend } from "@/src/services/common/audio/expoAudioBac
 
 import { createTrackFileStore } from "./trackFileStore";
 
-export function createAudioBackend(): AudioBackend {
+export function createAudioBackend(): Promise<AudioBackend> {
   return createExpoAudioBackend({
     resumesAfterInterruption: true,
     trackStore: createTrackFileStore(),

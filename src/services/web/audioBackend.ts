@@ -25,7 +25,7 @@ async function readBytes(uri: string): Promise<Uint8Array> {
   return new Uint8Array(await response.arrayBuffer());
 }
 
-export function createAudioBackend(): AudioBackend {
+export function createAudioBackend(): Promise<AudioBackend> {
   const trackStore = createBlobStore();
   return createExpoAudioBackend({ resumesAfterInterruption: false, trackStore, readBytes });
 }

@@ -15,9 +15,13 @@ import { selectActiveSession } from "./selectors";
 
 /** Mirrors the player, so that Pause on screen, on the lock screen and by a phone call are one path. */
 export function followTrackStatus({ state, position, hasSound }: TrackStatus): AppThunk {
-  return (dispatch, getState, { services: { clock } }) => {
+  return (dispatch, getState, { services: { audio, clock } }) => {
     const session = selectActiveSession(getState());
-    if (!session) return;
+    if (!session) {
+      // Nothing on screen resumes the purr's fade-out, so a pause would hold the players all night.
+      if (state === "paused") audio.stopTrack();
+      return;
+    }
 
     const phase = getBreathPhase(session.plan, position);
     if (phase.name === "finished") {

@@ -14,37 +14,32 @@ interface PlaybackEvents {
   onError(): void;
 }
 
-interface TrackUris {
-  track: string;
-  artwork: string | undefined;
-}
-
 /**
  * expo-audio reports no interruptions, so the end of a phone call and Play on the lock screen both
  * appear as a track that resumed. The first resumes every player and the second only the track, so
- * this loop tells them apart. For that purpose it runs muted when there is no ambient sound.
+ * this loop tells them apart. For that purpose it runs at volume 0 when there is no ambient sound.
  */
 function createAmbientPlayer(backend: AudioBackend, { ambientSound }: TrackRequest): Player | null {
   if (!ambientSound && !backend.resumesAfterInterruption) return null;
   const player = backend.createSoundPlayer(ambientSound ?? "whiteNoise");
   player.loop = true;
+  // Not `muted`: on Android, setting it restores the volume from before this asynchronous change.
   player.volume = 0;
-  player.muted = ambientSound === null;
   return player;
 }
 
 export function createAudiblePlayback(
   backend: AudioBackend,
   request: TrackRequest,
-  uris: TrackUris,
+  trackUri: string,
   events: PlaybackEvents,
 ): Playback {
   const { plan } = request;
-  const track = backend.createTrackPlayer(uris.track);
+  const track = backend.createTrackPlayer(trackUri);
   const ambience = createAmbientPlayer(backend, request);
   let expectedState: "starting" | "playing" | "paused" = "paused";
   let hasFinished = false;
-  let hasLockScreenControls = false;
+  let isReleased = false;
 
   function getProgress(): PlaybackProgress {
     if (hasFinished) return { position: getTrackSeconds(plan), isAdvancing: false };
@@ -81,26 +76,29 @@ export function createAudiblePlayback(
   }
 
   /** This also starts Android's foreground service. `isLiveStream` removes the seek bar. */
-  function showLockScreenControls(): void {
-    const { title, subtitle } = request.lockScreen;
-    const metadata = { title, artist: subtitle, artworkUrl: uris.artwork };
-    track.setActiveForLockScreen(true, metadata, { isLiveStream: true });
-    hasLockScreenControls = true;
+  async function showLockScreenControls(): Promise<void> {
+    const { title, subtitle: artist, breed } = request.lockScreen;
+    const artworkUrl = await backend.getArtworkUri(breed);
+    if (isReleased) return;
+    track.setActiveForLockScreen(true, { title, artist, artworkUrl }, { isLiveStream: true });
   }
 
   const subscription = track.addListener("playbackStatusUpdate", handleStatus);
+  // The sound does not wait for the controls, and plays without them if they fail.
+  showLockScreenControls().catch(() => {});
 
   return {
     hasSound: true,
     getProgress,
     play() {
       expectedState = "starting";
-      if (!hasLockScreenControls) showLockScreenControls();
-      track.play();
+      // The track starts last, because Android sends headset buttons to the player that did.
       ambience?.play();
+      track.play();
     },
     pause,
     release() {
+      isReleased = true;
       subscription.remove();
       releasePlayer(track);
       if (ambience) releasePlayer(ambience);

@@ -11,7 +11,6 @@ export interface Player extends Pick<
   AudioPlayer,
   | "clearLockScreenControls"
   | "loop"
-  | "muted"
   | "pause"
   | "paused"
   | "play"
@@ -31,8 +30,6 @@ export interface Player extends Pick<
 export interface AudioBackend {
   /** Whether native code resumes each player after an interruption, such as a phone call. */
   resumesAfterInterruption: boolean;
-  /** Sets the audio mode. Focus is only taken by `Player.play`. */
-  configureAudioMode(): Promise<void>;
   getTrackUri(plan: SessionPlan): Promise<string>;
   /** Resolves to `undefined` if the image is unavailable. */
   getArtworkUri(breed: Breed): Promise<string | undefined>;

@@ -18,13 +18,25 @@ interface PlatformOptions {
   readBytes(uri: string): Promise<Uint8Array>;
 }
 
-/** On a phone this is a file URI: Android keeps bundled assets as resources, so it copies them. */
+/**
+ * On a phone this is a file URI. In an Android release build, `Asset.fromModule` marks an image as
+ * downloaded and gives its resource name, which is no URL. A new `Asset` copies it to a file.
+ */
 async function getAssetUri(moduleId: number): Promise<string> {
-  const asset = await Asset.fromModule(moduleId).downloadAsync();
+  const { name, type, hash, uri } = Asset.fromModule(moduleId);
+  const asset = await new Asset({ name, type, hash, uri }).downloadAsync();
   return asset.localUri ?? asset.uri;
 }
 
-export function createExpoAudioBackend(options: PlatformOptions): AudioBackend {
+/** Sets the audio mode, which takes no audio focus: only `Player.play` does. */
+export async function createExpoAudioBackend(options: PlatformOptions): Promise<AudioBackend> {
+  // An omitted field is reset. Lock-screen controls and phone-call detection need `doNotMix`.
+  await setAudioModeAsync({
+    playsInSilentMode: true,
+    shouldPlayInBackground: true,
+    interruptionMode: "doNotMix",
+  });
+
   async function readAsset(moduleId: number): Promise<Uint8Array> {
     return options.readBytes(await getAssetUri(moduleId));
   }
@@ -40,13 +52,6 @@ export function createExpoAudioBackend(options: PlatformOptions): AudioBackend {
 
   return {
     resumesAfterInterruption: options.resumesAfterInterruption,
-    // An omitted field is reset. Lock-screen controls and phone-call detection need `doNotMix`.
-    configureAudioMode: () =>
-      setAudioModeAsync({
-        playsInSilentMode: true,
-        shouldPlayInBackground: true,
-        interruptionMode: "doNotMix",
-      }),
     getTrackUri: createTrackCache(options.trackStore, renderTrack),
     getArtworkUri: (breed) => getAssetUri(ARTWORK_ASSETS[breed]).catch(() => undefined),
     createTrackPlayer: (uri) => createAudioPlayer({ uri }, PLAYER_OPTIONS),

@@ -21,7 +21,6 @@ export function startPreviewRun(
 
   async function playSound(): Promise<void> {
     const backend = await getBackend();
-    await backend.configureAudioMode();
     if (isStopped) return;
 
     const player = backend.createSoundPlayer(sound);

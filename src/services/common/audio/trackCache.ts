@@ -44,15 +44,17 @@ export function createTrackCache(
     }
   }
 
-  async function getTrackUri(plan: SessionPlan): Promise<string> {
-    const name = getTrackName(plan);
-    const cachedTrack = store.listTracks().find((track) => track.name === name);
-    if (cachedTrack) return cachedTrack.uri;
-
-    const chunks = await renderTrack(plan);
-    freeBytes(chunks.reduce((sum, chunk) => sum + chunk.byteLength, 0));
-    return store.writeTrack(name, chunks);
+  function findTrackUri(plan: SessionPlan): string | undefined {
+    return store.listTracks().find((track) => track.name === getTrackName(plan))?.uri;
   }
 
-  return (plan) => enqueue(() => getTrackUri(plan));
+  async function addTrack(plan: SessionPlan): Promise<string> {
+    const chunks = await renderTrack(plan);
+    freeBytes(chunks.reduce((sum, chunk) => sum + chunk.byteLength, 0));
+    return store.writeTrack(getTrackName(plan), chunks);
+  }
+
+  // A cached track does not wait for the queue, and a queued one may be cached by its turn.
+  return async (plan) =>
+    findTrackUri(plan) ?? enqueue(async () => findTrackUri(plan) ?? addTrack(plan));
 }

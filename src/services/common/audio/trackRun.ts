@@ -98,11 +98,7 @@ export function startTrackRun(options: TrackRunOptions): TrackRun {
 
   async function loadTrack(): Promise<void> {
     const backend = await getBackend();
-    const [track, artwork] = await Promise.all([
-      backend.getTrackUri(request.plan),
-      backend.getArtworkUri(request.lockScreen.breed),
-      backend.configureAudioMode(),
-    ]);
+    const trackUri = await backend.getTrackUri(request.plan);
     if (isStopped) return;
     const events = {
       onProgress: refreshStatus,
@@ -110,7 +106,7 @@ export function startTrackRun(options: TrackRunOptions): TrackRun {
       onExternalResume: resume,
       onError: continueSilently,
     };
-    setPlayback(createAudiblePlayback(backend, request, { track, artwork }, events));
+    setPlayback(createAudiblePlayback(backend, request, trackUri, events));
   }
 
   loadTrack().catch(continueSilently);

@@ -1,8 +1,9 @@
 import { previewSound, toggleSessionPause } from "@/src/store/session/controls";
+import { leaveSession } from "@/src/store/session/finishSession";
 import { selectSessionEndTime } from "@/src/store/session/selectors";
 import { startSession } from "@/src/store/session/startSession";
 import { createTestStore, flushPromises } from "@/test/createTestStore";
-import type { PlayBehavior } from "@/test/fakes/fakePlayer";
+import { FakePlayer, type PlayBehavior } from "@/test/fakes/fakePlayer";
 import { createStoreInSession, getSavedSessions, THREE_BREATHS } from "@/test/session";
 
 /** A phone call starts 12 seconds into the breaths and ends 60 seconds later. */
@@ -102,6 +103,53 @@ describe("pausing", () => {
     await flushPromises();
 
     expect(services.audio.hasFocus()).toBe(false);
+  });
+});
+
+describe("the lock-screen controls", () => {
+  it("do not delay the sound while their artwork loads", async () => {
+    const { store, services } = await createTestStore();
+    services.audio.backend.getArtworkUri = () => new Promise(() => {});
+
+    store.dispatch(startSession(THREE_BREATHS));
+    await flushPromises();
+
+    expect(services.audio.getAudibleSources()).toEqual(["track"]);
+  });
+
+  it("do not appear if the session ends before their artwork has loaded", async () => {
+    const { store, services } = await createTestStore();
+    let resolveArtwork = (_uri: string) => {};
+    services.audio.backend.getArtworkUri = () =>
+      new Promise((resolve) => (resolveArtwork = resolve));
+    store.dispatch(startSession(THREE_BREATHS));
+    await flushPromises();
+
+    store.dispatch(leaveSession());
+    resolveArtwork("ginger.png");
+    await flushPromises();
+
+    expect(services.audio.getTrackPlayer()?.lockScreenMetadata).toBeNull();
+  });
+
+  it("leave the sound playing if they fail", async () => {
+    jest.spyOn(FakePlayer.prototype, "setActiveForLockScreen").mockImplementationOnce(() => {
+      throw new Error("The playback service is unavailable");
+    });
+
+    const { audio } = await createStoreInSession();
+
+    expect(audio.getAudibleSources()).toEqual(["track"]);
+  });
+
+  it("belong to the player that resumes last", async () => {
+    const { store } = await createStoreInSession();
+    store.dispatch(toggleSessionPause());
+    const play = jest.spyOn(FakePlayer.prototype, "play");
+
+    store.dispatch(toggleSessionPause());
+
+    expect(play.mock.contexts).toMatchObject([{ source: "whiteNoise" }, { source: "track" }]);
   });
 });
 

@@ -66,6 +66,21 @@ describe("Wind down", () => {
     expect(services.keepAwake.isActive()).toBe(false);
   });
 
+  it("releases every player when the purr's fade-out is interrupted", async () => {
+    const { audio } = await createStoreInWindDown({ windDownPurr: true });
+    audio.advancePlayback(330_000);
+
+    audio.startPhoneCall();
+
+    expect(audio.getOpenPlayers()).toEqual([]);
+  });
+
+  it("starts the ambient sound at volume 0", async () => {
+    const { audio } = await createStoreInWindDown({ ambientSound: "rain" });
+
+    expect(audio.getAudibleSources()).toEqual(["track"]);
+  });
+
   it("stops the purr's fade-out on Done", async () => {
     const { store, audio } = await createStoreInWindDown({ windDownPurr: true });
     audio.advancePlayback(330_000);

@@ -42,6 +42,16 @@ describe("createTrackCache", () => {
     expect(renderTrack).toHaveBeenCalledTimes(1);
   });
 
+  it("returns a cached track while another one is rendering", async () => {
+    const { getTrackUri, renderTrack } = createCache();
+    await getTrackUri(THREE_BREATH_PLAN);
+    renderTrack.mockReturnValueOnce(new Promise(() => {}));
+
+    void getTrackUri(createPlanOfMinutes(15));
+
+    expect(await getTrackUri(THREE_BREATH_PLAN)).toBe("4-0-6-0-3-plain-0.wav");
+  });
+
   it("keeps plans apart that differ in any field", async () => {
     const { getTrackUri, getNames } = createCache();
 
