@@ -7,8 +7,7 @@ import {
 import { type ReactNode, useMemo, useState } from "react";
 import { useTheme } from "react-native-paper";
 
-import { ThreeBreathTrackPreparer } from "@/src/app/session/ThreeBreathTrackPreparer";
-import { useSessionNavigation } from "@/src/app/session/useSessionNavigation";
+import { SessionEffects } from "@/src/app/session/SessionEffects";
 import type { AppTheme } from "@/src/ui/styles/themes";
 
 import { RootNavigator } from "./RootNavigator";
@@ -31,7 +30,6 @@ export function Navigation(): ReactNode {
   const navigationRef = useNavigationContainerRef<RootStackParamList>();
   const [isReady, setIsReady] = useState(false);
   useLinkNavigation(isReady ? navigationRef : null);
-  useSessionNavigation(isReady ? navigationRef : null);
 
   return (
     <NavigationContainer
@@ -41,7 +39,7 @@ export function Navigation(): ReactNode {
       onReady={() => setIsReady(true)}
     >
       <RootNavigator />
-      <ThreeBreathTrackPreparer />
+      <SessionEffects navigation={isReady ? navigationRef : null} />
     </NavigationContainer>
   );
 }

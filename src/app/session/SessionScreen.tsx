@@ -1,5 +1,5 @@
 import { StatusBar } from "expo-status-bar";
-import { type ReactNode, useDeferredValue, useState } from "react";
+import { type ReactNode, useState } from "react";
 
 import { DarkTheme } from "@/src/components/DarkTheme";
 import { useAppSelector } from "@/src/hooks/store";
@@ -12,9 +12,7 @@ export default function SessionScreen(): ReactNode {
   // The last session stays on screen while the route fades out.
   const [session, setSession] = useState(storedSession);
   if (storedSession && storedSession !== session) setSession(storedSession);
-  // Mounting the scene in the tap's own render would delay the sound until that render is done.
-  const canMountScene = useDeferredValue(true, false);
-  if (!session || !canMountScene) return null;
+  if (!session) return null;
 
   const isWindDown = session.kind === "windDown";
   const SessionView = isWindDown ? WindDownSession : SeaSession;

@@ -1,11 +1,14 @@
 import { type NavigationContainerRef, StackActions } from "@react-navigation/native";
-import { useDeferredValue, useEffect } from "react";
+import { useEffect, useState } from "react";
 
 import type { RootStackParamList } from "@/src/app/navigation/routes";
 import { useAppDispatch, useAppSelector } from "@/src/hooks/store";
+import { useServices } from "@/src/hooks/useServices";
 import { leaveSession } from "@/src/store/session/finishSession";
 
-type Navigation = NavigationContainerRef<RootStackParamList>;
+export type Navigation = NavigationContainerRef<RootStackParamList>;
+
+const SOUND_START_TIMEOUT_MS = 120;
 
 function getRouteNames(navigation: Navigation): string[] {
   return navigation.getRootState()?.routes.map((route) => route.name) ?? [];
@@ -32,11 +35,36 @@ function closeSessionRoute(navigation: Navigation): void {
   if (index > 0) navigation.dispatch(StackActions.pop(routeNames.length - index));
 }
 
-/** Keeps the `Session` route on the stack for exactly as long as the store has a session. */
+/**
+ * Returns the session's id once its sound has started, or after a short timeout. The player loads
+ * on the main thread, which mounting the screen would block.
+ */
+function useStartedSessionId(): string | undefined {
+  const { audio } = useServices();
+  const sessionId = useAppSelector((state) => state.activeSession?.id);
+  const [startedId, setStartedId] = useState(sessionId);
+
+  useEffect(() => {
+    if (!sessionId || sessionId === startedId) return;
+    const timer = setTimeout(() => setStartedId(sessionId), SOUND_START_TIMEOUT_MS);
+    const unsubscribe = audio.onTrackStatus(({ state }) => {
+      if (state !== "starting") setStartedId(sessionId);
+    });
+    audio.refreshTrackStatus();
+    return () => {
+      clearTimeout(timer);
+      unsubscribe();
+    };
+  }, [audio, sessionId, startedId]);
+
+  if (!sessionId && startedId) setStartedId(undefined);
+  return startedId;
+}
+
+/** Keeps the `Session` route on the stack for as long as the store has a session. */
 export function useSessionNavigation(navigation: Navigation | null): void {
   const dispatch = useAppDispatch();
-  // Deferred, so that the player starts before the navigator renders the new route.
-  const sessionId = useDeferredValue(useAppSelector((state) => state.activeSession?.id));
+  const sessionId = useStartedSessionId();
 
   useEffect(() => {
     if (!navigation) return;

@@ -1,51 +1,49 @@
-import { useEffect } from "react";
-import {
-  Easing,
-  ReduceMotion,
-  type SharedValue,
-  useSharedValue,
-  withTiming,
-} from "react-native-reanimated";
+import { useCallback, useEffect } from "react";
+import { type SharedValue, useFrameCallback, useSharedValue } from "react-native-reanimated";
 
 import { SECOND_MS } from "@/src/constants/time";
 import { useServices } from "@/src/hooks/useServices";
 import type { ActiveSession } from "@/src/lib/breathing/activeSession";
-import { getTrackSeconds } from "@/src/lib/breathing/sessionPlan";
 
 /** Above the jitter of a player's reported position, and below what the eye notices. */
-const MAX_DRIFT_SECONDS = 0.05;
+const MAX_DRIFT_MS = 50;
 
 /**
- * Returns the track's position for the UI thread, where it advances on each frame without
- * JavaScript. It is set to the player's position whenever the two drift apart.
+ * Returns the track's position for the UI thread, which advances it on each frame from the player's
+ * last status. It reads `Date.now`, the one clock that both threads share: a worklet cannot call the
+ * clock service, and a frame's own timestamp is stale after a stall.
  */
 export function useTrackPosition(session: ActiveSession): SharedValue<number> {
   const { audio } = useServices();
   const sharedPosition = useSharedValue(session.position);
-  const endPosition = getTrackSeconds(session.plan);
+  /** When the track would have been at position 0, or `null` while it is not playing. */
+  const sharedOriginTime = useSharedValue<number | null>(null);
+
+  const advancePosition = useCallback(() => {
+    "worklet";
+    const originTime = sharedOriginTime.get();
+    if (originTime !== null) sharedPosition.set((Date.now() - originTime) / SECOND_MS);
+  }, [sharedOriginTime, sharedPosition]);
+  const frameCallback = useFrameCallback(advancePosition, false);
 
   useEffect(() => {
-    let isAnimating = false;
+    // A copy, because reading a shared value blocks JavaScript until the UI thread answers.
+    let lastOriginTime: number | null = null;
 
     const unsubscribe = audio.onTrackStatus(({ state, position }) => {
       const isPlaying = state === "playing";
-      const isInSync = isAnimating && Math.abs(sharedPosition.get() - position) < MAX_DRIFT_SECONDS;
-      if (isPlaying && isInSync) return;
+      const originTime = Date.now() - position * SECOND_MS;
+      const driftMs = lastOriginTime === null ? Infinity : Math.abs(originTime - lastOriginTime);
+      if (isPlaying && driftMs < MAX_DRIFT_MS) return;
 
-      isAnimating = isPlaying;
+      lastOriginTime = isPlaying ? originTime : null;
+      sharedOriginTime.set(lastOriginTime);
       sharedPosition.set(position);
-      if (!isPlaying) return;
-      sharedPosition.set(
-        withTiming(endPosition, {
-          duration: (endPosition - position) * SECOND_MS,
-          easing: Easing.linear,
-          reduceMotion: ReduceMotion.Never,
-        }),
-      );
+      frameCallback.setActive(isPlaying);
     });
     audio.refreshTrackStatus();
     return unsubscribe;
-  }, [audio, endPosition, sharedPosition]);
+  }, [audio, frameCallback, sharedOriginTime, sharedPosition]);
 
   return sharedPosition;
 }

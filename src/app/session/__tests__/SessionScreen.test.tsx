@@ -88,6 +88,30 @@ describe("Session", () => {
     expect(getAnimatedStyle(glow).transform).toContainEqual({ scale: expect.closeTo(1.0905, 3) });
   });
 
+  it("starts the sound before its screen opens", async () => {
+    const { services } = await renderApp();
+    const createTrackPlayer = services.audio.backend.createTrackPlayer;
+    let wasScreenOpen: boolean | undefined;
+    services.audio.backend.createTrackPlayer = (uri) => {
+      wasScreenOpen = screen.queryByRole("button", { name: "End" }) !== null;
+      return createTrackPlayer(uri);
+    };
+
+    pressButton("Three breaths");
+    await screen.findByRole("button", { name: "End" });
+
+    expect(wasScreenOpen).toBe(false);
+  });
+
+  it("opens while its track is still rendering", async () => {
+    const { services } = await renderApp();
+    services.audio.backend.getTrackUri = () => new Promise(() => {});
+
+    pressButton("Three breaths");
+
+    expect(await screen.findByRole("heading", { name: "Settle in" })).toBeOnTheScreen();
+  });
+
   it("shows a quick session's title and guidance", async () => {
     await renderAppInSession({ kind: "quick", source: "home", quickPreset: "beforeCall" });
 

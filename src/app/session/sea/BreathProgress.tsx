@@ -1,6 +1,11 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import Animated, { clamp, type SharedValue, useAnimatedStyle } from "react-native-reanimated";
+import Animated, {
+  clamp,
+  type SharedValue,
+  useAnimatedStyle,
+  useDerivedValue,
+} from "react-native-reanimated";
 
 import {
   getCycleSeconds,
@@ -19,10 +24,13 @@ interface BreathProgressProps {
 
 function Segment({ plan, position, index }: BreathProgressProps & { index: number }): ReactNode {
   const cycleSeconds = getCycleSeconds(plan.durations);
-  const fillStyle = useAnimatedStyle(() => {
-    const progress = clamp((position.get() - LEAD_IN_SECONDS) / cycleSeconds - index, 0, 1);
-    return { transform: [{ translateX: (progress - 1) * SEGMENT_WIDTH }] };
-  });
+  // A value of its own, so that the style of a full or empty bar is not sent again on each frame.
+  const progress = useDerivedValue(() =>
+    clamp((position.get() - LEAD_IN_SECONDS) / cycleSeconds - index, 0, 1),
+  );
+  const fillStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: (progress.get() - 1) * SEGMENT_WIDTH }],
+  }));
 
   return (
     <View style={styles.segment}>
