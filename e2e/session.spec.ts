@@ -102,6 +102,19 @@ test("the arrow keys set the length of Wind down", async ({ page }) => {
   await expect(page.getByRole("slider")).toHaveAttribute("aria-valuenow", "6");
 });
 
+test("the sounds of Wind down form two columns of one-line labels at 360 points", async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 360, height: 800 });
+  await openApp(page);
+  await pressButton(page, /^Wind down/);
+
+  const leftLabel = await page.getByText("Soft music").boundingBox();
+  const rightLabel = await page.getByText("White noise").boundingBox();
+
+  expect(rightLabel).toMatchObject({ y: leftLabel?.y, height: 19 });
+});
+
 test("a tap on the dimmed Wind down brings the controls back", async ({ page }) => {
   await openApp(page);
   await pressButton(page, /^Wind down/);

@@ -28,6 +28,13 @@ export default {
         windDownPurr: true,
       },
     }),
+  async paused(page) {
+    await openSetUp(page);
+    await pressButton(page, "Begin");
+    await seekTrack(page, 5);
+    await pressButton(page, "Pause");
+    await page.getByText("Paused").waitFor();
+  },
   async dimmed(page) {
     await openSetUp(page);
     await pressButton(page, "Begin");

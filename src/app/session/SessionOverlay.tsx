@@ -1,6 +1,5 @@
 import { type ReactNode, useEffect, useRef } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
-import Animated, { css } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useAppDispatch } from "@/src/hooks/store";
@@ -9,6 +8,7 @@ import { toggleSessionPause } from "@/src/store/session/controls";
 import { leaveSession } from "@/src/store/session/finishSession";
 import { GAP, SCREEN_PADDING } from "@/src/ui/styles/layout";
 
+import { FadeInView } from "./FadeInView";
 import { useIsShortWindow } from "./useIsShortWindow";
 
 interface KeyEvent {
@@ -54,7 +54,7 @@ export function SessionOverlay({ focusKey, header, children }: SessionOverlayPro
 
   return (
     <View ref={viewRef} style={[StyleSheet.absoluteFill, styles.focusTarget]} {...keyboardProps}>
-      <Animated.View style={animations.fadeIn}>
+      <FadeInView style={styles.fill}>
         <ScrollView
           alwaysBounceVertical={false}
           contentContainerStyle={[styles.content, isShort && styles.shortContent, padding]}
@@ -62,17 +62,14 @@ export function SessionOverlay({ focusKey, header, children }: SessionOverlayPro
           <View style={isShort && styles.side}>{header}</View>
           <View style={[styles.footer, isShort && styles.side]}>{children}</View>
         </ScrollView>
-      </Animated.View>
+      </FadeInView>
     </View>
   );
 }
 
-const animations = css.create({
-  fadeIn: { flex: 1, animationName: { from: { opacity: 0 } }, animationDuration: "700ms" },
-});
-
 const styles = StyleSheet.create({
   focusTarget: { outlineStyle: "solid", outlineWidth: 0 },
+  fill: { flex: 1 },
   content: { flexGrow: 1, justifyContent: "space-between", gap: GAP },
   shortContent: { flexDirection: "row" },
   side: { width: "38%" },

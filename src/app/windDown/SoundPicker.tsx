@@ -24,7 +24,9 @@ import { preferencesChanged } from "@/src/store/slices/preferencesSlice";
 import { GAP, RADIUS, SMALL_GAP } from "@/src/ui/styles/layout";
 
 /** At font scale 1, the longest label fits in this width with its icon and preview button. */
-const MIN_CHIP_WIDTH = 160;
+const MIN_CHIP_WIDTH = 156;
+/** The width of the list on the smallest phone. */
+const FULL_ROW_WIDTH = 280;
 
 const SOUND_ICONS: Record<AmbientSound, IconSource> = {
   rain: rainIcon,
@@ -48,7 +50,7 @@ function SoundChip({ sound }: { sound: AmbientSound | null }): ReactNode {
   const label = sound ? AMBIENT_SOUND_LABELS[sound] : "Waves only";
   const contentColor = isSelected ? "onPrimaryContainer" : "onSurface";
   const chipStyle = {
-    flexBasis: MIN_CHIP_WIDTH * fontScale,
+    minWidth: Math.min(MIN_CHIP_WIDTH * fontScale, FULL_ROW_WIDTH),
     backgroundColor: isSelected ? colors.primaryContainer : colors.surface,
     borderColor: isSelected ? colors.primary : colors.outlineVariant,
   };
@@ -69,7 +71,7 @@ function SoundChip({ sound }: { sound: AmbientSound | null }): ReactNode {
         style={styles.choice}
       >
         <Icon icon={sound ? SOUND_ICONS[sound] : wavesIcon} size={18} color={contentColor} />
-        <Text variant="smallBold" color={contentColor} style={styles.label}>
+        <Text variant="smallBold" color={contentColor} style={styles.chipLabel}>
           {label}
         </Text>
       </Touchable>
@@ -112,8 +114,9 @@ const styles = StyleSheet.create({
   chip: {
     flexDirection: "row",
     alignItems: "center",
+    // At most two to a row, so that the eight chips form an even grid.
+    flexBasis: "40%",
     flexGrow: 1,
-    flexShrink: 1,
     borderWidth: 1,
     borderRadius: RADIUS.chip,
   },
@@ -121,9 +124,11 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: "row",
     alignItems: "center",
-    gap: SMALL_GAP,
+    gap: 6,
     paddingLeft: GAP,
     borderRadius: RADIUS.chip,
   },
   label: { flexShrink: 1 },
+  // It may reach into the preview button's padding.
+  chipLabel: { flexShrink: 1, marginRight: -10 },
 });

@@ -17,6 +17,8 @@ import { GAP, RADIUS, SMALL_GAP } from "@/src/ui/styles/layout";
 import { SkyText } from "./SkyText";
 
 const QUESTION = "How does it feel now?";
+/** The no-break space keeps the last word from wrapping alone on a small phone. */
+const HEADING = QUESTION.replace(" now", "\u00A0now");
 const FEELING_LABELS: Record<FeelingValue, string> = {
   tight: "Tight",
   same: "Same",
@@ -41,7 +43,7 @@ export function FeelingOverlay(): ReactNode {
   const header = (
     <SkyText clearHeight={160}>
       <Text role="heading" variant="title" isCentered>
-        {QUESTION}
+        {HEADING}
       </Text>
       <Text isCentered>{`Any answer is fine with ${catName}.`}</Text>
     </SkyText>

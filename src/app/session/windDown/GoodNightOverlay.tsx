@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
+import { SkyText } from "@/src/app/session/sea/SkyText";
 import { SessionOverlay } from "@/src/app/session/SessionOverlay";
 import { Touchable } from "@/src/components/Touchable";
 import { useAppDispatch, useAppSelector } from "@/src/hooks/store";
@@ -16,12 +17,12 @@ export function GoodNightOverlay(): ReactNode {
   const catName = useAppSelector(selectCatName);
 
   const header = (
-    <View style={styles.texts}>
+    <SkyText clearHeight={184}>
       <WindDownText role="heading" variant="phase">
         Good night
       </WindDownText>
       <WindDownText>{`${catName} is fast asleep.`}</WindDownText>
-    </View>
+    </SkyText>
   );
 
   return (
@@ -34,7 +35,6 @@ export function GoodNightOverlay(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  texts: { marginTop: 40, gap: 2 },
   done: {
     justifyContent: "center",
     marginBottom: GAP,

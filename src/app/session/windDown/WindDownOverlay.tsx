@@ -1,9 +1,16 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
-import Animated, { type SharedValue, useAnimatedStyle } from "react-native-reanimated";
+import Animated, {
+  type SharedValue,
+  useAnimatedStyle,
+  useDerivedValue,
+  withTiming,
+} from "react-native-reanimated";
 
+import { FADE_DURATION_MS, FadeInView } from "@/src/app/session/FadeInView";
 import { PhaseLabel } from "@/src/app/session/PhaseLabel";
+import { SkyText } from "@/src/app/session/sea/SkyText";
 import { SessionControls } from "@/src/app/session/SessionControls";
 import { SessionOverlay } from "@/src/app/session/SessionOverlay";
 import type { CurrentPhase } from "@/src/app/session/useCurrentPhase";
@@ -28,16 +35,23 @@ export function WindDownOverlay(props: WindDownOverlayProps): ReactNode {
   const { areVisible, show } = useAutoHiddenControls(session.isPaused);
   // An active tap gesture would cancel the press of a visible button.
   const tap = Gesture.Tap().enabled(!areVisible).runOnJS(true).onStart(show);
-  const labelStyle = useAnimatedStyle(() => ({ opacity: areVisible ? 1 : 1 - dimLevel.get() }));
+  const controlsLevel = useDerivedValue(() =>
+    withTiming(areVisible ? 1 : 0, { duration: FADE_DURATION_MS }),
+  );
+  const labelStyle = useAnimatedStyle(() => ({
+    opacity: Math.max(controlsLevel.get(), 1 - dimLevel.get()),
+  }));
 
   const header = (
-    <Animated.View style={[styles.label, labelStyle]}>
-      <PhaseLabel
-        session={session}
-        phaseName={phase.name}
-        position={position}
-        color={WIND_DOWN_COLORS.text}
-      />
+    <Animated.View style={labelStyle}>
+      <SkyText clearHeight={160}>
+        <PhaseLabel
+          session={session}
+          phaseName={phase.name}
+          position={position}
+          color={WIND_DOWN_COLORS.text}
+        />
+      </SkyText>
     </Animated.View>
   );
 
@@ -46,7 +60,10 @@ export function WindDownOverlay(props: WindDownOverlayProps): ReactNode {
       <GestureDetector gesture={tap}>
         <View collapsable={false} style={StyleSheet.absoluteFill}>
           <SessionOverlay focusKey={areVisible} header={header}>
-            <View style={areVisible && styles.footerWithControls}>
+            <FadeInView
+              key={String(areVisible)}
+              style={areVisible ? styles.footerWithControls : undefined}
+            >
               <WindDownText variant="letter" style={styles.remainingTime}>
                 {formatRemainingTime(session.plan, phase.breathIndex)}
               </WindDownText>
@@ -61,7 +78,7 @@ export function WindDownOverlay(props: WindDownOverlayProps): ReactNode {
                   <WindDownText variant="small">Ends by itself. Tap for controls.</WindDownText>
                 </Touchable>
               )}
-            </View>
+            </FadeInView>
           </SessionOverlay>
         </View>
       </GestureDetector>
@@ -70,7 +87,6 @@ export function WindDownOverlay(props: WindDownOverlayProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  label: { marginTop: 40 },
   footerWithControls: { gap: 16 },
   remainingTime: { fontSize: 22 },
   hint: { padding: 4, marginBottom: SMALL_GAP, borderRadius: RADIUS.chip },
