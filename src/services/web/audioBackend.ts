@@ -1,5 +1,8 @@
+import { preload } from "expo-audio";
+
 import type { AudioBackend } from "@/src/services/common/audio/audioBackend";
 import { createExpoAudioBackend } from "@/src/services/common/audio/expoAudioBackend";
+import { SOUND_ASSETS } from "@/src/services/common/audio/soundAssets";
 import type { CachedTrack, TrackStore } from "@/src/services/common/audio/trackCache";
 
 function createBlobStore(): TrackStore {
@@ -26,6 +29,8 @@ async function readBytes(uri: string): Promise<Uint8Array> {
 }
 
 export function createAudioBackend(): Promise<AudioBackend> {
+  // A browser starts its audio system with the first sound that it loads, which delays that sound.
+  void preload(SOUND_ASSETS.shortMeow);
   const trackStore = createBlobStore();
   return createExpoAudioBackend({ resumesAfterInterruption: false, trackStore, readBytes });
 }
