@@ -2,15 +2,15 @@ import type { Entitlement } from "@/src/lib/records/entitlement";
 import { getStorageChanges } from "@/src/store/persistence/getStorageChanges";
 import type { StoredState } from "@/src/store/persistence/storedState";
 
-import { createCat, TEST_START_TIME } from "./fixtures";
+import { createCat } from "./fixtures";
 
 export const LIFETIME_ENTITLEMENT: Entitlement = { plus: true, kind: "lifetime", expiresAt: null };
 
-/** The stored state of a user who completed onboarding at the start of the test. */
+/** The stored state of a user who completed onboarding. */
 export function createOnboardedState(overrides: StoredState = {}): StoredState {
   return {
     cat: createCat(),
-    install: { id: "11111111-1111-4111-8111-111111111111", onboardedAt: TEST_START_TIME },
+    install: { id: "11111111-1111-4111-8111-111111111111" },
     ...overrides,
   };
 }

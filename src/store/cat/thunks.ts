@@ -45,11 +45,11 @@ function nameCat(input: string): AppThunk {
 }
 
 export function completeOnboarding(catName: string, schedule: Partial<CallSettings>): AppThunk {
-  return (dispatch, getState, { services: { clock, createId } }) => {
+  return (dispatch, getState, { services: { createId } }) => {
     if (getState().install) return;
     dispatch(nameCat(catName));
     dispatch(callSettingsChanged(schedule));
-    dispatch(onboardingCompleted({ id: createId(), onboardedAt: clock.getTime() }));
+    dispatch(onboardingCompleted({ id: createId() }));
     dispatch(statisticsEventOccurred("onboardingCompleted"));
   };
 }

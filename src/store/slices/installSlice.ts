@@ -1,10 +1,10 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import * as v from "valibot";
 
-import { idSchema, timestampSchema } from "@/src/lib/records/fields";
+import { idSchema } from "@/src/lib/records/fields";
 
 /** `null` until onboarding is complete. `id` seeds the jitter of calls and never leaves the device. */
-export const installSchema = v.nullable(v.object({ id: idSchema, onboardedAt: timestampSchema }));
+export const installSchema = v.nullable(v.object({ id: idSchema }));
 
 type Install = v.InferOutput<typeof installSchema>;
 
