@@ -4,18 +4,18 @@
  */
 import { execFileSync } from "node:child_process";
 import { existsSync, readFileSync, writeFileSync } from "node:fs";
-import { resolve } from "node:path";
 
 import openapiTypescript, { astToString } from "openapi-typescript";
 
-const PYTHON_PATH = resolve("server/.venv/bin/python");
+import { getVirtualEnvironmentError, PYTHON_PATH, SERVER_DIRECTORY } from "@/dev/serverProcess";
+
 const OPENAPI_PATH = "server/openapi.json";
 const TYPES_PATH = "src/services/api/schema.generated.ts";
 const TYPES_HEADER = `// Generated from ${OPENAPI_PATH} by \`npm run generate:api\`. Do not edit.\n\n`;
 
 async function generateFiles(): Promise<Map<string, string>> {
   const document = execFileSync(PYTHON_PATH, ["-m", "purrtide_server.openapi"], {
-    cwd: "server",
+    cwd: SERVER_DIRECTORY,
     encoding: "utf8",
   });
   const types = await openapiTypescript(document, { defaultNonNullable: false });
@@ -26,9 +26,8 @@ async function generateFiles(): Promise<Map<string, string>> {
 }
 
 async function main(): Promise<void> {
-  if (!existsSync(PYTHON_PATH)) {
-    throw new Error("server/.venv is missing. Install the server's packages as the README says.");
-  }
+  const environmentError = getVirtualEnvironmentError();
+  if (environmentError) throw new Error(environmentError);
   for (const [path, content] of await generateFiles()) {
     if (!process.argv.includes("--check")) {
       writeFileSync(path, content);

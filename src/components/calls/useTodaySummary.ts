@@ -1,5 +1,6 @@
+import { DAYS_PER_WEEK } from "@/src/constants/time";
 import { useAppSelector } from "@/src/hooks/store";
-import { shiftDay } from "@/src/lib/calls/callWindow";
+import { shiftDay } from "@/src/lib/localTime";
 import { selectToday } from "@/src/store/calls/selectors";
 import { selectCatName, selectFormatters, selectNow } from "@/src/store/selectors/common";
 
@@ -14,7 +15,7 @@ export function useTodaySummary(): { title: string; detail: string } {
   function describeDay(time: number): string {
     if (time < shiftDay(now, 1)) return "today";
     if (time < shiftDay(now, 2)) return "tomorrow";
-    return time < shiftDay(now, 7) ? formatWeekday(time) : formatShortDate(time);
+    return time < shiftDay(now, DAYS_PER_WEEK) ? formatWeekday(time) : formatShortDate(time);
   }
 
   // A snoozed call is counted through the call that replaces it.

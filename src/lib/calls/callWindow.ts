@@ -1,8 +1,7 @@
 /** A day is the timestamp of its local midnight. A window belongs to the day on which it starts. */
-import { addDays } from "date-fns/addDays";
-import { startOfDay } from "date-fns/startOfDay";
 
 import { MINUTE_MS } from "@/src/constants/time";
+import { shiftDay } from "@/src/lib/localTime";
 import type { Schedule } from "@/src/lib/records/callSettings";
 
 import { isOvernight } from "./schedule";
@@ -16,10 +15,6 @@ export interface TimeRange {
 export function getMinuteOfDay(time: number): number {
   const date = new Date(time);
   return date.getHours() * 60 + date.getMinutes();
-}
-
-export function shiftDay(day: number, dayCount: number): number {
-  return startOfDay(addDays(day, dayCount)).getTime();
 }
 
 /** Returns when the clock shows `minuteOfDay` on `day`, or jumps over it for daylight saving. */

@@ -1,9 +1,9 @@
 import { DAY_MS, SECOND_MS } from "@/src/constants/time";
-import { getDateKey } from "@/src/lib/localTime";
+import { getDateKey, shiftDay } from "@/src/lib/localTime";
 import { type Call, createCall } from "@/src/lib/records/call";
 
 import { getCallState, isUpcoming } from "./callState";
-import { getCallDay, getCallWindow, shiftDay } from "./callWindow";
+import { getCallDay, getCallWindow } from "./callWindow";
 import { getScheduleError } from "./schedule";
 import { getSlots, hasCallInSlot, MIN_GAP_MS, type Slot, type SlotRules } from "./slots";
 

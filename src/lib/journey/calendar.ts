@@ -2,11 +2,8 @@
  * Days and weeks as integers counted from the Unix epoch, on the wall clock. They are independent
  * of locale and of the device's zone, and a long history needs no `Date` to be grouped by them.
  */
-import { DAY_MS, MINUTE_MS } from "@/src/constants/time";
+import { DAY_MS, DAYS_PER_WEEK, MINUTE_MS } from "@/src/constants/time";
 import { getUtcOffsetMinutes } from "@/src/lib/localTime";
-
-export const DAYS_PER_WEEK = 7;
-export const HOURS_PER_DAY = 24;
 
 /** Day 0, 1970-01-01, is 3 days after a Monday. */
 const EPOCH_WEEKDAY_INDEX = 3;

@@ -1,4 +1,4 @@
-import { HOURS_PER_DAY } from "./calendar";
+import { HOURS_PER_DAY } from "@/src/constants/time";
 
 const MIN_HOUR_COUNT = 9;
 

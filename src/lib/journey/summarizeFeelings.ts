@@ -1,8 +1,8 @@
-import { HOUR_MS } from "@/src/constants/time";
+import { DAYS_PER_WEEK, HOUR_MS, HOURS_PER_DAY } from "@/src/constants/time";
 import { getWallClockTime } from "@/src/lib/localTime";
 import type { HistoryEntry } from "@/src/lib/records/historyEntry";
 
-import { DAYS_PER_WEEK, getDayNumber, getWeekNumber, HOURS_PER_DAY } from "./calendar";
+import { getDayNumber, getWeekNumber } from "./calendar";
 import { createFeelingCounts, type FeelingCounts } from "./feelingCounts";
 
 export type JourneyRange = "lastSevenDays" | "allWeeks";

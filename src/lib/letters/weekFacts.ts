@@ -1,4 +1,5 @@
-import { DAYS_PER_WEEK, getDayNumber, getMondayNumber } from "@/src/lib/journey/calendar";
+import { DAYS_PER_WEEK } from "@/src/constants/time";
+import { getDayNumber, getMondayNumber } from "@/src/lib/journey/calendar";
 import { type FeelingSummary, summarizeFeelings } from "@/src/lib/journey/summarizeFeelings";
 import { getWallClockTime } from "@/src/lib/localTime";
 import type { HistoryEntry } from "@/src/lib/records/historyEntry";

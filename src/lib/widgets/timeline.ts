@@ -1,14 +1,13 @@
-import { addDays } from "date-fns/addDays";
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
-import { startOfDay } from "date-fns/startOfDay";
 
+import { DAYS_PER_WEEK } from "@/src/constants/time";
 import type { Formatters } from "@/src/lib/formatters";
+import { shiftDay } from "@/src/lib/localTime";
 
 import type { TimelineEntry } from "./types";
 
 /** WidgetKit renders every entry in advance, within a small memory limit. */
 const MAX_ENTRY_COUNT = 32;
-const DAYS_PER_WEEK = 7;
 
 /** True at any time, so it also ends the timeline. */
 const NO_CALL_CAPTION = "Here whenever you like";
@@ -34,7 +33,7 @@ export function createTimeline(
   for (const callTime of [...callTimes].sort((left, right) => left - right)) {
     while (startsAt < callTime && entries.length < MAX_ENTRY_COUNT - 1) {
       entries.push({ startsAt, caption: describeNextCall(callTime, startsAt, formatters) });
-      const nextMidnight = startOfDay(addDays(startsAt, 1)).getTime();
+      const nextMidnight = shiftDay(startsAt, 1);
       startsAt = Math.min(callTime, nextMidnight);
     }
   }

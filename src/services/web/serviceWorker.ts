@@ -1,4 +1,4 @@
-/** The desktop service worker. `scripts/buildWeb.ts` bundles it and defines `PRECACHE_ENTRIES`. */
+/** `scripts/buildServiceWorker.ts` bundles this worker and defines `PRECACHE_ENTRIES`. */
 import { addPlugins, precacheAndRoute, type PrecacheEntry } from "workbox-precaching";
 import { RangeRequestsPlugin } from "workbox-range-requests";
 

@@ -1,11 +1,10 @@
+import { SECONDS_PER_MINUTE } from "@/src/constants/time";
 import type { Session } from "@/src/lib/records/session";
 import { flushStorage } from "@/src/store/persistence/thunks";
 import { sessionSavedToHealth } from "@/src/store/slices/historySlice";
 import { preferencesChanged } from "@/src/store/slices/preferencesSlice";
 import { toastShown } from "@/src/store/slices/toastSlice";
 import type { AppThunk } from "@/src/store/types";
-
-const SECONDS_PER_MINUTE = 60;
 
 function handleDenial(): AppThunk {
   return (dispatch, _getState, { services: { health } }) => {

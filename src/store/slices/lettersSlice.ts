@@ -24,7 +24,7 @@ export const lettersSlice = createSlice({
   name: "letters",
   initialState,
   reducers: {
-    /** Letters generated on this device. */
+    /** Letters generated on this device. They merge like a backup's: a tie keeps the stored one. */
     lettersSaved(state, action: PayloadAction<Letter[]>) {
       mergeLetters(state, action.payload, "backup");
     },

@@ -1,9 +1,10 @@
 import * as fc from "fast-check";
 
 import { DAY_MS, MINUTE_MS } from "@/src/constants/time";
-import { getCallDay, getMinuteOfDay, shiftDay } from "@/src/lib/calls/callWindow";
+import { getCallDay, getMinuteOfDay } from "@/src/lib/calls/callWindow";
 import { planCalls, type PlanRequest } from "@/src/lib/calls/planCalls";
 import { getSlots } from "@/src/lib/calls/slots";
+import { shiftDay } from "@/src/lib/localTime";
 import type { Call } from "@/src/lib/records/call";
 import { setTimeZone } from "@/test/timeZone";
 
