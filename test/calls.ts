@@ -4,10 +4,8 @@ import { createFakePush } from "@/dev/fakePush";
 import { selectToday } from "@/src/store/calls/selectors";
 import type { StoredState } from "@/src/store/persistence/storedState";
 
-import { createTestStore, flushPromises, type TestServices } from "./createTestStore";
+import { createTestStore, flushPromises, type TestApp, type TestServices } from "./createTestStore";
 import { createFakeClock } from "./fakes/fakeClock";
-
-type TestApp = Awaited<ReturnType<typeof createTestStore>>;
 
 export function formatTime(time: number) {
   return lightFormat(time, "HH:mm");

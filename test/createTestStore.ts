@@ -79,3 +79,5 @@ export async function createTestStore(options: TestStoreOptions = {}) {
   await flushPromises();
   return { store, services };
 }
+
+export type TestApp = Awaited<ReturnType<typeof createTestStore>>;

@@ -1,13 +1,14 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import type { StoredState } from "@/src/store/persistence/storedState";
 
+import { pressControl } from "./pressControl";
 import { renderApp } from "./renderApp";
 import { createOnboardedState } from "./storedState";
 
 export async function openJourney(state: StoredState = {}) {
   const app = await renderApp({ state: createOnboardedState(state) });
-  await userEvent.press(screen.getByRole("tab", { name: "Journey" }));
+  await pressControl("Journey", "tab");
   await screen.findByRole("heading", { name: "Journey" });
   return app;
 }

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { flushPromises } from "./createTestStore";
+import { waitForTabTransition } from "./waitForTabTransition";
 
 /** Presses inside an awaited `act`, which a lazily loaded screen needs in order to appear. */
 export async function pressControl(name: string | RegExp, role = "button") {
@@ -9,4 +10,5 @@ export async function pressControl(name: string | RegExp, role = "button") {
     fireEvent.press(control);
     await flushPromises();
   });
+  await waitForTabTransition();
 }

@@ -4,14 +4,12 @@ import { flushStorage } from "@/src/store/persistence/thunks";
 import { acceptInvitation, redeemLinkCode, turnSyncOn } from "@/src/store/sync/joinGroup";
 import { createLinkCode } from "@/src/store/sync/manageGroup";
 
-import { createTestStore, flushPromises } from "./createTestStore";
+import { createTestStore, flushPromises, type TestApp } from "./createTestStore";
 import { createFakeApi } from "./fakes/fakeApi";
 import { createFakeServer } from "./fakes/fakeServer";
 import { createFakeStorage } from "./fakes/fakeStorage";
 import { createSession, TEST_START_TIME } from "./fixtures";
 import { createOnboardedState } from "./storedState";
-
-export type TestDevice = Awaited<ReturnType<typeof createTestStore>>;
 
 export function launchDevice(state: StoredState = {}, server = createFakeServer()) {
   return createTestStore({
@@ -28,21 +26,21 @@ export async function launchSyncedDevice(state: StoredState = {}) {
   return device;
 }
 
-export async function linkDevices(host: TestDevice, guest: TestDevice) {
+export async function linkDevices(host: TestApp, guest: TestApp) {
   const { code } = await host.store.dispatch(createLinkCode());
   await guest.store.dispatch(acceptInvitation(await guest.store.dispatch(redeemLinkCode(code))));
   await flushPromises();
 }
 
 /** Launches a device and links it to the group of `host`. */
-export async function launchLinkedDevice(host: TestDevice, state: StoredState = {}) {
+export async function launchLinkedDevice(host: TestApp, state: StoredState = {}) {
   const guest = await launchDevice(state, host.services.api.server);
   await linkDevices(host, guest);
   return guest;
 }
 
 /** Ends the app's process, whose requests then never complete, and launches it again. */
-export async function restartDevice({ store, services }: TestDevice) {
+export async function restartDevice({ store, services }: TestApp) {
   await store.dispatch(flushStorage());
   services.api.setInterceptor(() => new Promise(() => {}));
   services.lifecycle.setForeground(false);
@@ -54,22 +52,22 @@ export async function restartDevice({ store, services }: TestDevice) {
   });
 }
 
-export function getServerGroup({ store, services }: TestDevice) {
+export function getServerGroup({ store, services }: TestApp) {
   const deviceId = store.getState().sync.membership?.deviceId;
   return services.api.server.devices.find(({ id }) => id === deviceId)!.group;
 }
 
 /** Makes each request of `device` fail with `code` before it reaches the server. */
-export function failRequests({ services }: TestDevice, code: ApiErrorCode = "unreachable") {
+export function failRequests({ services }: TestApp, code: ApiErrorCode = "unreachable") {
   services.api.setInterceptor(() => Promise.reject(new ApiError(code)));
 }
 
-export function goOffline(device: TestDevice) {
+export function goOffline(device: TestApp) {
   failRequests(device);
   device.services.network.setOnline(false);
 }
 
-export function goOnline({ services }: TestDevice) {
+export function goOnline({ services }: TestApp) {
   services.api.setInterceptor(null);
   services.network.setOnline(true);
   return flushPromises();
@@ -84,7 +82,7 @@ export function createHistory(length: number) {
 
 /** Rejects each push for which `isRejected` is true. */
 export function rejectPushes(
-  { services }: TestDevice,
+  { services }: TestApp,
   error: ApiError,
   isRejected: (records: ApiSchemas["RecordSet"]) => boolean,
 ) {

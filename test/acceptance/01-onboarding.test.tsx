@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
-import { openPermissionStep, pressButton } from "@/test/onboardingSteps";
+import { openPermissionStep } from "@/test/onboardingSteps";
+import { pressControl } from "@/test/pressControl";
 import { renderApp } from "@/test/renderApp";
 
 it("acceptance check 1: after onboarding, Home shows the cat's name and 4 calls for today", async () => {
@@ -8,7 +9,7 @@ it("acceptance check 1: after onboarding, Home shows the cat's name and 4 calls 
   services.push.setPermission("undetermined");
 
   await openPermissionStep("Biscuit");
-  await pressButton("Let Biscuit call");
+  await pressControl("Let Biscuit call");
 
   expect(screen.getByText("Biscuit saved you the sunny spot.")).toBeOnTheScreen();
   expect(screen.getByText("4 today")).toBeOnTheScreen();

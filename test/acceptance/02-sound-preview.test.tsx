@@ -1,11 +1,12 @@
 import { screen } from "@testing-library/react-native";
 
-import { openCalls, pressControl } from "@/test/openCalls";
+import { openCalls } from "@/test/openCalls";
+import { pressControl } from "@/test/pressControl";
 
 it("acceptance check 2: the soft purr's preview plays without changing the selection", async () => {
   const { services } = await openCalls();
 
-  await pressControl("button", "Play soft purr");
+  await pressControl("Play soft purr");
 
   expect(services.audio.playedPreviews).toEqual(["softPurr"]);
   expect(screen.getByRole("radio", { name: "Sleepy purr" })).toBeChecked();

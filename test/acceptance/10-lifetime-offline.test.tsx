@@ -1,17 +1,18 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import { createFakeBilling } from "@/dev/fakeBilling";
 import { selectIsPlus } from "@/src/store/selectors/effectiveSettings";
 import { createFakeClock } from "@/test/fakes/fakeClock";
 import { createFakeNetwork } from "@/test/fakes/fakeNetwork";
+import { pressControl } from "@/test/pressControl";
 import { renderApp } from "@/test/renderApp";
 
 it("acceptance check 10: lifetime stays active after a restart offline", async () => {
   const { services } = await renderApp();
-  await userEvent.press(screen.getByRole("tab", { name: "Me" }));
-  await userEvent.press(await screen.findByRole("button", { name: "Purrtide Plus" }));
-  await userEvent.press(await screen.findByRole("radio", { name: /^Lifetime/ }));
-  await userEvent.press(screen.getByRole("button", { name: "Buy lifetime" }));
+  await pressControl("Me", "tab");
+  await pressControl("Purrtide Plus");
+  await pressControl(/^Lifetime/, "radio");
+  await pressControl("Buy lifetime");
   await screen.findByText("Welcome to Plus");
   screen.unmount();
 
@@ -20,7 +21,7 @@ it("acceptance check 10: lifetime stays active after a restart offline", async (
   billing.setMode("offline");
   network.setOnline(false);
   const { store } = await renderApp({ services: { storage: services.storage, billing, network } });
-  await userEvent.press(screen.getByRole("tab", { name: "Me" }));
+  await pressControl("Me", "tab");
 
   expect(await screen.findByRole("button", { name: "Purrtide Plus, Lifetime" })).toBeOnTheScreen();
   expect(selectIsPlus(store.getState())).toBe(true);

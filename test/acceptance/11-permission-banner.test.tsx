@@ -1,7 +1,8 @@
 import { act, screen } from "@testing-library/react-native";
 
 import { flushPromises } from "@/test/createTestStore";
-import { openPermissionStep, pressButton } from "@/test/onboardingSteps";
+import { openPermissionStep } from "@/test/onboardingSteps";
+import { pressControl } from "@/test/pressControl";
 import { renderApp } from "@/test/renderApp";
 
 async function onboardWithDeniedPermission() {
@@ -9,7 +10,7 @@ async function onboardWithDeniedPermission() {
   services.push.setPermission("undetermined");
   services.push.setPermissionAnswer("denied");
   await openPermissionStep("Miso");
-  await pressButton("Let Miso call");
+  await pressControl("Let Miso call");
   return services;
 }
 

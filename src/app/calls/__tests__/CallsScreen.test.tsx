@@ -3,7 +3,8 @@ import { act, screen } from "@testing-library/react-native";
 import { fireNextCall } from "@/test/calls";
 import { flushPromises } from "@/test/createTestStore";
 import { createFakeDevice } from "@/test/fakes/fakeDevice";
-import { openCalls, pressControl } from "@/test/openCalls";
+import { openCalls } from "@/test/openCalls";
+import { pressControl } from "@/test/pressControl";
 import { createAnsweredCall, createCallState } from "@/test/storedCalls";
 import { LIFETIME_ENTITLEMENT } from "@/test/storedState";
 
@@ -28,10 +29,10 @@ it("gives each weekday its full name and checked state", async () => {
 it("picks an hour and then a minute", async () => {
   const { store } = await openCalls();
 
-  await pressControl("button", "Start time, 09:00");
-  await pressControl("radio", "08:00");
-  await pressControl("radio", "45 minutes past");
-  await pressControl("button", "Set to 08:45");
+  await pressControl("Start time, 09:00");
+  await pressControl("08:00", "radio");
+  await pressControl("45 minutes past", "radio");
+  await pressControl("Set to 08:45");
 
   expect(store.getState().callSettings.startMinute).toBe(525);
 });
@@ -40,11 +41,11 @@ it("picks an afternoon time on a 12-hour clock", async () => {
   const getLocale = () => ({ languageTag: "en-US", uses24HourClock: false });
   const { store } = await openCalls({ services: { device: createFakeDevice({ getLocale }) } });
 
-  await pressControl("button", /Start time, 9:00\sAM/);
-  await pressControl("radio", "PM");
-  await pressControl("radio", /^12:00\sPM/);
-  await pressControl("radio", "30 minutes past");
-  await pressControl("button", /Set to 12:30\sPM/);
+  await pressControl(/Start time, 9:00\sAM/);
+  await pressControl("PM", "radio");
+  await pressControl(/^12:00\sPM/, "radio");
+  await pressControl("30 minutes past", "radio");
+  await pressControl(/Set to 12:30\sPM/);
 
   expect(store.getState().callSettings.startMinute).toBe(750);
 });
@@ -52,7 +53,7 @@ it("picks an afternoon time on a 12-hour clock", async () => {
 it("shows the count that fits and keeps the saved schedule", async () => {
   const { store } = await openCalls({ state: createCallState({ perDay: 3, endMinute: 600 }) });
 
-  await pressControl("button", "Increase calls a day");
+  await pressControl("Increase calls a day");
 
   expect(screen.getByText(/only 3 calls fit/)).toBeOnTheScreen();
   expect(store.getState().callSettings.perDay).toBe(3);
@@ -62,7 +63,7 @@ it("snoozes a delivered call and removes its notification", async () => {
   const app = await openCalls();
   await act(() => fireNextCall(app));
 
-  await pressControl("button", "Snooze 10 min");
+  await pressControl("Snooze 10 min");
 
   expect(screen.getByLabelText("09:58, Snoozed")).toBeOnTheScreen();
   expect(app.services.push.getDisplayed()).toEqual([]);
@@ -80,16 +81,16 @@ it("opens the settings for what delays calls", async () => {
   act(() => services.lifecycle.setForeground(true));
   await act(flushPromises);
 
-  await pressControl("button", /Calls may be up to an hour late/);
+  await pressControl(/Calls may be up to an hour late/);
 
   expect(services.push.openedSettings).toEqual(["inexactAlarms"]);
 });
 
 it("sends a test call with the chosen sound", async () => {
   const { services } = await openCalls();
-  await pressControl("radio", "Short meow");
+  await pressControl("Short meow", "radio");
 
-  await pressControl("button", "Send a test call");
+  await pressControl("Send a test call");
 
   expect(services.push.getDisplayed()).toMatchObject([{ title: "Miso", sound: "shortMeow" }]);
 });
@@ -98,7 +99,7 @@ describe("adaptive timing", () => {
   it("opens the Paywall for a free user and stays off", async () => {
     const { store } = await openCalls();
 
-    await pressControl("switch", /Adaptive timing/);
+    await pressControl(/Adaptive timing/, "switch");
 
     expect(await screen.findByRole("button", { name: /Restore/ })).toBeOnTheScreen();
     expect(store.getState().callSettings.adaptive).toBe(false);
@@ -108,7 +109,7 @@ describe("adaptive timing", () => {
     const calls = [createAnsweredCall("2027-01-08T10:40+01:00")];
     await openCalls({ state: createCallState({}, calls, { entitlement: LIFETIME_ENTITLEMENT }) });
 
-    await pressControl("switch", /Adaptive timing/);
+    await pressControl(/Adaptive timing/, "switch");
 
     expect(
       screen.getByLabelText("10:37, In 3 h, You usually answer around 10:40"),

@@ -1,19 +1,20 @@
-import { screen, userEvent } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import type { StoredState } from "@/src/store/persistence/storedState";
 import { createFakeClock } from "@/test/fakes/fakeClock";
+import { pressControl } from "@/test/pressControl";
 import { renderApp } from "@/test/renderApp";
 import { createOnboardedState, LIFETIME_ENTITLEMENT } from "@/test/storedState";
 
 async function openCustomize(state: StoredState = {}, clock = createFakeClock()) {
   const { store } = await renderApp({ state: createOnboardedState(state), services: { clock } });
-  await userEvent.press(screen.getByRole("tab", { name: "Me" }));
-  await userEvent.press(await screen.findByRole("button", { name: /^Customize/ }));
+  await pressControl("Me", "tab");
+  await pressControl(/^Customize/);
   return store;
 }
 
 async function chooseOption(name: string) {
-  await userEvent.press(await screen.findByRole("radio", { name }));
+  await pressControl(name, "radio");
 }
 
 it("stores each choice at once with Plus", async () => {
@@ -38,8 +39,8 @@ it("stores the previewed look once Plus is bought", async () => {
   const store = await openCustomize();
   await chooseOption("Library");
 
-  await userEvent.press(screen.getByRole("button", { name: "Keep this look with Plus" }));
-  await userEvent.press(await screen.findByRole("button", { name: "Start free trial" }));
+  await pressControl("Keep this look with Plus");
+  await pressControl("Start free trial");
   await screen.findByText("Welcome to Plus");
 
   expect(store.getState().cat?.room).toBe("library");

@@ -1,17 +1,17 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { createBackupText, createLinkedState } from "@/test/backup";
 import { flushPromises, type TestStoreOptions } from "@/test/createTestStore";
 import { createFakeReview } from "@/test/fakes/fakeReview";
 import { createCat } from "@/test/fixtures";
-import { pressButton } from "@/test/onboardingSteps";
+import { pressControl } from "@/test/pressControl";
 import { renderApp } from "@/test/renderApp";
 import { createOnboardedState } from "@/test/storedState";
 
 async function renderHelp(options?: TestStoreOptions) {
   const app = await renderApp(options);
-  await act(async () => fireEvent.press(screen.getByRole("tab", { name: "Me" })));
-  await pressButton("Help & privacy");
+  await pressControl("Me", "tab");
+  await pressControl("Help & privacy");
   await screen.findByText("Your data");
   await act(flushPromises);
   return app;
@@ -22,7 +22,7 @@ describe("Help & privacy", () => {
     const review = createFakeReview("https://store.example/review");
     const { services } = await renderHelp({ services: { review } });
 
-    await pressButton("Rate the app");
+    await pressControl("Rate the app");
 
     expect(services.device.openedUrls).toEqual(["https://store.example/review"]);
   });
@@ -38,7 +38,7 @@ describe("Help & privacy", () => {
     const { services } = await renderHelp({ state });
     services.backupFile.setPickedFile(createBackupText());
 
-    await pressButton(/^Import a backup/);
+    await pressControl(/^Import a backup/);
 
     expect(screen.getByRole("radio", { name: "Miso, On this device now" })).toBeChecked();
   });
@@ -46,7 +46,7 @@ describe("Help & privacy", () => {
   it("says what erasing does to the cloud copy, also while sync is off", async () => {
     await renderHelp({ state: createLinkedState() });
 
-    await pressButton("Erase everything");
+    await pressControl("Erase everything");
 
     expect(screen.getByText(/the cloud copy is deleted too/)).toBeOnTheScreen();
   });
@@ -54,8 +54,8 @@ describe("Help & privacy", () => {
   it("erases nothing if the confirmation is cancelled", async () => {
     const { store } = await renderHelp();
 
-    await pressButton("Erase everything");
-    await pressButton("Cancel");
+    await pressControl("Erase everything");
+    await pressControl("Cancel");
 
     expect(store.getState().cat?.name).toBe("Miso");
   });

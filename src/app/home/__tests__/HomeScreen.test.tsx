@@ -3,7 +3,7 @@ import { act, screen } from "@testing-library/react-native";
 import { DEFAULT_PREFERENCES } from "@/src/lib/records/preferences";
 import { selectActiveSession } from "@/src/store/session/selectors";
 import { flushPromises } from "@/test/createTestStore";
-import { pressButton } from "@/test/onboardingSteps";
+import { pressControl } from "@/test/pressControl";
 import { renderApp } from "@/test/renderApp";
 import { createOnboardedState, LIFETIME_ENTITLEMENT } from "@/test/storedState";
 
@@ -24,7 +24,7 @@ describe("HomeScreen", () => {
   it("starts a quick session with the chip's preset", async () => {
     const { store } = await renderApp();
 
-    await pressButton("Can't sleep");
+    await pressControl("Can't sleep");
 
     expect(selectActiveSession(store.getState())).toMatchObject({
       kind: "quick",

@@ -1,4 +1,4 @@
-import { act, screen, userEvent } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { createSampleHistory, SAMPLE_SIZES } from "@/dev/sampleHistory";
 import { MINUTE_MS } from "@/src/constants/time";
@@ -8,6 +8,7 @@ import { feelingSaved, sessionSaved } from "@/src/store/slices/historySlice";
 import { createFeeling, createSession, TEST_START_TIME } from "@/test/fixtures";
 import { createEntries, createEntry } from "@/test/historyFixtures";
 import { openJourney } from "@/test/openJourney";
+import { pressControl } from "@/test/pressControl";
 import { LIFETIME_ENTITLEMENT } from "@/test/storedState";
 
 jest.mock("@/src/lib/journey/summarizeFeelings", () => {
@@ -77,12 +78,12 @@ describe("updates", () => {
 
   it("defers the summary until the tab is visible again", async () => {
     const { store } = await openJourney({ history });
-    await userEvent.press(screen.getByRole("tab", { name: "Home" }));
+    await pressControl("Home", "tab");
     jest.mocked(summarizeRange).mockClear();
 
     await saveSofterSession(store);
     expect(summarizeRange).not.toHaveBeenCalled();
-    await userEvent.press(screen.getByRole("tab", { name: "Journey" }));
+    await pressControl("Journey", "tab");
 
     expect(screen.getByText("3 of 4 felt softer")).toBeOnTheScreen();
   });
@@ -91,10 +92,10 @@ describe("updates", () => {
 describe("all weeks", () => {
   it("opens the Paywall for a free user from the example", async () => {
     await openJourney({ history });
-    await userEvent.press(screen.getByRole("button", { name: /^All weeks/ }));
+    await pressControl(/^All weeks/);
     expect(screen.getByText("An example")).toBeOnTheScreen();
 
-    await userEvent.press(screen.getByRole("button", { name: "Get all weeks" }));
+    await pressControl("Get all weeks");
 
     expect(await screen.findByRole("heading", { name: "Purrtide Plus" })).toBeOnTheScreen();
   });
@@ -112,7 +113,7 @@ describe("all weeks", () => {
     const yearHistory = createSampleHistory(SAMPLE_SIZES.oneYear, TEST_START_TIME);
     await openJourney({ history: yearHistory, entitlement: LIFETIME_ENTITLEMENT });
 
-    await userEvent.press(screen.getByRole("button", { name: "Earlier weeks" }));
+    await pressControl("Earlier weeks");
 
     expect(screen.getByText("13 Jul 2026 to 5 Oct 2026")).toBeOnTheScreen();
   });
@@ -120,7 +121,7 @@ describe("all weeks", () => {
   it("switches to the last 7 days with Plus", async () => {
     await openJourney({ history, entitlement: LIFETIME_ENTITLEMENT });
 
-    await userEvent.press(screen.getByRole("radio", { name: "7 days" }));
+    await pressControl("7 days", "radio");
 
     expect(screen.getByText("2 of 3 felt softer")).toBeOnTheScreen();
   });

@@ -1,10 +1,11 @@
-import { act, screen, userEvent } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { MINUTE_MS } from "@/src/constants/time";
 import { selectHasUnreadLetter } from "@/src/store/letters/selectors";
 import { TEST_START_TIME } from "@/test/fixtures";
 import { createEntries, createEntry } from "@/test/historyFixtures";
 import { openJourney } from "@/test/openJourney";
+import { pressControl } from "@/test/pressControl";
 import { LIFETIME_ENTITLEMENT } from "@/test/storedState";
 
 const history = [
@@ -13,7 +14,7 @@ const history = [
 ];
 
 async function pressButtons(...names: RegExp[]) {
-  for (const name of names) await userEvent.press(await screen.findByRole("button", { name }));
+  for (const name of names) await pressControl(name);
 }
 
 it("says when the first letter comes", async () => {

@@ -2,13 +2,14 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import { createFakeHealth } from "@/dev/fakeHealth";
 import { flushPromises, type TestStoreOptions } from "@/test/createTestStore";
+import { pressControl } from "@/test/pressControl";
 import { renderApp } from "@/test/renderApp";
 
 const HEALTH_SWITCH = { name: /^Save mindful minutes/ };
 
 async function renderMe(options?: TestStoreOptions) {
   const app = await renderApp(options);
-  await act(async () => fireEvent.press(screen.getByRole("tab", { name: "Me" })));
+  await pressControl("Me", "tab");
   await screen.findByText("With you since January");
   await act(flushPromises);
   return app;
@@ -52,6 +53,12 @@ describe("Me", () => {
     await screen.findByText(/^Saving is off/);
 
     expect(screen.getByRole("switch", HEALTH_SWITCH)).not.toBeChecked();
+  });
+
+  it("says that the app is not a medical device", async () => {
+    await renderMe();
+
+    expect(screen.getByText(/^Purrtide is not a medical device/)).toBeOnTheScreen();
   });
 
   it("turns statistics off", async () => {

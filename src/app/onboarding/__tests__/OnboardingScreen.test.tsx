@@ -4,7 +4,8 @@ import { DeviceEventEmitter } from "react-native";
 import { catSaved } from "@/src/store/slices/catSlice";
 import { flushPromises } from "@/test/createTestStore";
 import { createCat } from "@/test/fixtures";
-import { openPermissionStep, pressButton, submitCatName } from "@/test/onboardingSteps";
+import { openPermissionStep, submitCatName } from "@/test/onboardingSteps";
+import { pressControl } from "@/test/pressControl";
 import { renderApp } from "@/test/renderApp";
 
 function renderNewInstall() {
@@ -27,7 +28,7 @@ describe("the name step", () => {
     await renderNewInstall();
     await submitCatName("Miso");
 
-    await pressButton("Back");
+    await pressControl("Back");
 
     expect(screen.getByLabelText("Cat's name")).toHaveDisplayValue("Miso");
   });
@@ -43,10 +44,10 @@ describe("the name step", () => {
 
   it("continues at the hours step on return from linking a device", async () => {
     const { store } = await renderNewInstall();
-    await pressButton("I already have a cat");
+    await pressControl("I already have a cat");
 
     act(() => void store.dispatch(catSaved(createCat({ name: "Tofu" }))));
-    await pressButton("Back");
+    await pressControl("Back");
 
     expect(screen.getByText("When may Tofu call?")).toBeOnTheScreen();
   });
@@ -55,8 +56,8 @@ describe("the name step", () => {
     const linkedCat = createCat({ name: "Tofu" });
     const { store } = await renderApp({ state: { cat: linkedCat } });
 
-    await pressButton("Continue");
-    await pressButton("Not now");
+    await pressControl("Continue");
+    await pressControl("Not now");
 
     expect(store.getState().cat).toEqual(linkedCat);
   });
@@ -66,11 +67,11 @@ describe("the hours step", () => {
   it("stores a schedule that was edited before going back", async () => {
     const { store } = await renderNewInstall();
     await submitCatName("Miso");
-    await pressButton("Increase calls a day");
-    await pressButton("Back");
+    await pressControl("Increase calls a day");
+    await pressControl("Back");
 
     await openPermissionStep("Miso");
-    await pressButton("Not now");
+    await pressControl("Not now");
 
     expect(store.getState().callSettings.perDay).toBe(5);
   });
@@ -94,7 +95,7 @@ describe("the permission step", () => {
     services.push.setPermission("undetermined");
     await openPermissionStep("Miso");
 
-    await pressButton("Not now");
+    await pressControl("Not now");
 
     expect(await services.push.getPermission()).toBe("undetermined");
   });
@@ -104,7 +105,7 @@ describe("the permission step", () => {
     await openPermissionStep("Miso");
 
     fireEvent.press(screen.getByRole("switch", { name: /^Anonymous statistics/ }));
-    await pressButton("Not now");
+    await pressControl("Not now");
 
     expect(store.getState().preferences.analytics).toBe(false);
   });

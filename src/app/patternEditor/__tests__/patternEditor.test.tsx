@@ -3,16 +3,16 @@ import { screen, userEvent } from "@testing-library/react-native";
 import { type Entitlement, NO_ENTITLEMENT } from "@/src/lib/records/entitlement";
 import { selectActiveSession } from "@/src/store/session/selectors";
 import { createPattern } from "@/test/fixtures";
-import { pressButton } from "@/test/onboardingSteps";
+import { pressControl } from "@/test/pressControl";
 import { renderApp } from "@/test/renderApp";
 import { createOnboardedState, LIFETIME_ENTITLEMENT } from "@/test/storedState";
 
 async function openEditor(buttonName: string, entitlement: Entitlement = LIFETIME_ENTITLEMENT) {
   const patterns = [createPattern({ name: "Slow tide", inhale: 2, hold: 0, exhale: 10, hold2: 1 })];
   const { store } = await renderApp({ state: createOnboardedState({ entitlement, patterns }) });
-  await userEvent.press(screen.getByRole("tab", { name: "Me" }));
-  await pressButton(/^Breathing/);
-  await pressButton(buttonName);
+  await pressControl("Me", "tab");
+  await pressControl(/^Breathing/);
+  await pressControl(buttonName);
   await screen.findByLabelText("Pattern name");
   return store;
 }
@@ -21,8 +21,8 @@ it("creates a pattern and shows it selected on Breathing", async () => {
   await openEditor("New pattern");
 
   await userEvent.paste(screen.getByLabelText("Pattern name"), "Low tide");
-  await pressButton("Increase breathe out");
-  await pressButton("Save pattern");
+  await pressControl("Increase breathe out");
+  await pressControl("Save pattern");
 
   expect(await screen.findByRole("radio", { name: /^Low tide.*out 7/i })).toBeChecked();
 });
@@ -30,7 +30,7 @@ it("creates a pattern and shows it selected on Breathing", async () => {
 it("refuses an empty name beside the field", async () => {
   await openEditor("New pattern");
 
-  await pressButton("Save pattern");
+  await pressControl("Save pattern");
 
   expect(await screen.findByText("Please enter a name.")).toBeOnTheScreen();
 });
@@ -46,8 +46,8 @@ it("disables the steppers at their limits", async () => {
 it("tries the unsaved durations, on the free tier too", async () => {
   const store = await openEditor("Edit Slow tide", NO_ENTITLEMENT);
 
-  await pressButton("Increase hold");
-  await pressButton("Try it");
+  await pressControl("Increase hold");
+  await pressControl("Try it");
 
   expect(selectActiveSession(store.getState())?.plan.durations).toEqual({
     inhale: 2,
@@ -61,8 +61,8 @@ it("returns to the unsaved form after a trial", async () => {
   await openEditor("New pattern");
   await userEvent.paste(screen.getByLabelText("Pattern name"), "Low tide");
 
-  await pressButton("Try it");
-  await pressButton("End");
+  await pressControl("Try it");
+  await pressControl("End");
 
   expect(await screen.findByLabelText("Pattern name")).toHaveDisplayValue("Low tide");
 });
@@ -71,18 +71,18 @@ it("keeps the typed name when the user answers Keep editing", async () => {
   await openEditor("New pattern");
   await userEvent.paste(screen.getByLabelText("Pattern name"), "Low tide");
 
-  await pressButton("Back");
-  await pressButton("Keep editing");
+  await pressControl("Back");
+  await pressControl("Keep editing");
 
   expect(screen.getByLabelText("Pattern name")).toHaveDisplayValue("Low tide");
 });
 
 it("leaves the pattern unchanged when the user answers Discard", async () => {
   await openEditor("Edit Slow tide");
-  await pressButton("Increase hold");
+  await pressControl("Increase hold");
 
-  await pressButton("Back");
-  await pressButton("Discard");
+  await pressControl("Back");
+  await pressControl("Discard");
 
   expect(await screen.findByRole("radio", { name: /^Slow tide.*out 10/i })).toBeOnTheScreen();
 });
@@ -91,10 +91,10 @@ it("keeps the form through the Paywall on the free tier", async () => {
   await openEditor("New pattern", NO_ENTITLEMENT);
   await userEvent.paste(screen.getByLabelText("Pattern name"), "Low tide");
 
-  await pressButton("Save with Plus");
-  await pressButton("Start free trial");
-  await pressButton("Done");
-  await pressButton("Save pattern");
+  await pressControl("Save with Plus");
+  await pressControl("Start free trial");
+  await pressControl("Done");
+  await pressControl("Save pattern");
 
   expect(await screen.findByRole("radio", { name: /^Low tide/ })).toBeChecked();
 });
@@ -102,8 +102,8 @@ it("keeps the form through the Paywall on the free tier", async () => {
 it("deletes a pattern after a confirmation", async () => {
   await openEditor("Edit Slow tide");
 
-  await pressButton("Delete pattern");
-  await pressButton("Delete");
+  await pressControl("Delete pattern");
+  await pressControl("Delete");
 
   await screen.findByRole("button", { name: /^New pattern/ });
   expect(screen.queryByRole("radio", { name: /^Slow tide/ })).toBeNull();

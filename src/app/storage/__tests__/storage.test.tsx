@@ -1,9 +1,10 @@
-import { act, screen, userEvent } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
 
 import { flushStorage } from "@/src/store/persistence/thunks";
 import { sessionSaved } from "@/src/store/slices/historySlice";
 import { createFakeStorage } from "@/test/fakes/fakeStorage";
 import { createSession } from "@/test/fixtures";
+import { pressControl } from "@/test/pressControl";
 import { renderApp } from "@/test/renderApp";
 import { createOnboardedState, createStorageEntries } from "@/test/storedState";
 
@@ -13,7 +14,7 @@ it("opens Home after Retry when the first read failed", async () => {
   await renderApp({ services: { storage } });
   expect(screen.getByText("Purrtide can't open your history")).toBeOnTheScreen();
 
-  await userEvent.press(screen.getByRole("button", { name: "Retry" }));
+  await pressControl("Retry");
 
   expect(await screen.findByRole("tab", { name: "Home" })).toBeSelected();
 });

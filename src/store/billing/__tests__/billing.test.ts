@@ -17,7 +17,7 @@ import { createOnboardedState, LIFETIME_ENTITLEMENT } from "@/test/storedState";
 
 const TRIAL: Entitlement = { plus: true, kind: "trial", expiresAt: TEST_START_TIME + 7 * DAY_MS };
 
-function createStoreWith(entitlement: Entitlement) {
+function createStoreWithEntitlement(entitlement: Entitlement) {
   return createTestStore({ state: createOnboardedState({ entitlement }) });
 }
 
@@ -119,7 +119,7 @@ describe("restorePurchase", () => {
   });
 
   it("keeps Plus when the store is unreachable", async () => {
-    const { store, services } = await createStoreWith(LIFETIME_ENTITLEMENT);
+    const { store, services } = await createStoreWithEntitlement(LIFETIME_ENTITLEMENT);
     services.billing.setMode("offline");
 
     expect(await store.dispatch(restorePurchase())).toBe("failed");
@@ -149,7 +149,7 @@ describe("the cached entitlement", () => {
   });
 
   it("is revoked by a refund", async () => {
-    const { store, services } = await createStoreWith(LIFETIME_ENTITLEMENT);
+    const { store, services } = await createStoreWithEntitlement(LIFETIME_ENTITLEMENT);
 
     services.billing.expire();
     await flushPromises();
@@ -158,7 +158,7 @@ describe("the cached entitlement", () => {
   });
 
   it("holds until its expiry time in an open app that is offline", async () => {
-    const { store, services } = await createStoreWith(TRIAL);
+    const { store, services } = await createStoreWithEntitlement(TRIAL);
     services.billing.setMode("offline");
 
     services.clock.advance(7 * DAY_MS - MINUTE_MS);
@@ -169,7 +169,7 @@ describe("the cached entitlement", () => {
   });
 
   it("picks up a renewal when the cached period ends", async () => {
-    const { store, services } = await createStoreWith(TRIAL);
+    const { store, services } = await createStoreWithEntitlement(TRIAL);
     services.billing.setTrialEligible(false);
     services.billing.addPurchase("yearly");
 

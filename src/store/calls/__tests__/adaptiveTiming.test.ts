@@ -1,7 +1,7 @@
 import type { Entitlement } from "@/src/lib/records/entitlement";
 import { callSettingsChanged } from "@/src/store/slices/callSettingsSlice";
 import { fireNextCall, formatTime, getTimesOn, setTime } from "@/test/calls";
-import { createTestStore, flushPromises } from "@/test/createTestStore";
+import { createTestStore, flushPromises, type TestApp } from "@/test/createTestStore";
 import { createAnsweredCall, createCallState } from "@/test/storedCalls";
 import { LIFETIME_ENTITLEMENT } from "@/test/storedState";
 
@@ -13,7 +13,7 @@ function launchWithAnswers(entitlement?: Entitlement, answerTimes = ANSWERS, ada
   return createTestStore({ state });
 }
 
-function getFirstCallTime({ services }: Awaited<ReturnType<typeof createTestStore>>) {
+function getFirstCallTime({ services }: TestApp) {
   return formatTime(services.push.getScheduled()[0]!.time);
 }
 

@@ -3,7 +3,7 @@ import { appForegrounded, recordsMerged } from "@/src/store/actions";
 import { answerFeeling } from "@/src/store/session/finishSession";
 import { startSession } from "@/src/store/session/startSession";
 import { sessionSaved } from "@/src/store/slices/historySlice";
-import { createTestStore, flushPromises } from "@/test/createTestStore";
+import { createTestStore, flushPromises, type TestApp } from "@/test/createTestStore";
 import { createRecordSet, createSession, TEST_START_TIME } from "@/test/fixtures";
 import { createOnboardedState } from "@/test/storedState";
 
@@ -17,7 +17,7 @@ function createStoreWithHealthOn() {
   return createTestStore({ state: createOnboardedState({ preferences }) });
 }
 
-async function completeSession({ store, services }: Awaited<ReturnType<typeof createTestStore>>) {
+async function completeSession({ store, services }: TestApp) {
   store.dispatch(startSession({ kind: "threeBreaths", source: "home" }));
   await flushPromises();
   services.audio.advancePlayback(35_000);

@@ -17,7 +17,7 @@ import { markLetterOpened } from "../thunks";
 
 const NEXT_MONDAY = Date.parse("2027-01-18T08:00:00+01:00");
 
-function launch(state: StoredState = {}, services?: TestStoreOptions["services"]) {
+function launchStore(state: StoredState = {}, services?: TestStoreOptions["services"]) {
   return createTestStore({ state: createOnboardedState(state), services });
 }
 
@@ -37,7 +37,7 @@ function mergeEntries(store: AppStore, history: HistoryEntry[], sender?: AppStor
 
 describe("when a letter is generated", () => {
   it("generates none before Monday 08:00", async () => {
-    const { store, services } = await launch();
+    const { store, services } = await launchStore();
 
     services.clock.setTime("2027-01-18T07:59:00+01:00");
     store.dispatch(appForegrounded());
@@ -46,7 +46,7 @@ describe("when a letter is generated", () => {
   });
 
   it("generates one at Monday 08:00 in an open app", async () => {
-    const { store, services } = await launch();
+    const { store, services } = await launchStore();
 
     services.clock.setTime(NEXT_MONDAY);
 
@@ -54,7 +54,7 @@ describe("when a letter is generated", () => {
   });
 
   it("uses 08:00 local time on the day after a change to summer time", async () => {
-    const { store, services } = await launch();
+    const { store, services } = await launchStore();
 
     services.clock.setTime("2027-03-29T08:00:00+02:00");
 
@@ -62,7 +62,7 @@ describe("when a letter is generated", () => {
   });
 
   it("generates each missed letter on foreground", async () => {
-    const { store, services } = await launch();
+    const { store, services } = await launchStore();
     services.clock.setTime("2027-01-27T12:00:00+01:00", { areTimersFrozen: true });
 
     services.lifecycle.setForeground(true);
@@ -72,7 +72,7 @@ describe("when a letter is generated", () => {
 
   it("generates and stores one in the background task", async () => {
     const lifecycle = createFakeLifecycle(false);
-    const { services } = await launch({}, { clock: createFakeClock(NEXT_MONDAY), lifecycle });
+    const { services } = await launchStore({}, { clock: createFakeClock(NEXT_MONDAY), lifecycle });
 
     await services.backgroundTask.run();
 
@@ -80,7 +80,7 @@ describe("when a letter is generated", () => {
   });
 
   it("generates one for a merged week", async () => {
-    const { store } = await launch();
+    const { store } = await launchStore();
 
     mergeEntries(store, [createEntry("2026-12-23T10:00")]);
 
@@ -88,7 +88,7 @@ describe("when a letter is generated", () => {
   });
 
   it("bounds the letters of a cat and a session dated 1970", async () => {
-    const { store } = await launch({
+    const { store } = await launchStore({
       cat: createCat({ createdAt: 0 }),
       history: [createEntry("1970-01-01T10:00")],
     });
@@ -107,7 +107,10 @@ describe("in en-US, with sessions on Sunday 17 January 23:30 and Monday 00:30", 
     const device = createFakeDevice({
       getLocale: () => ({ languageTag: "en-US", uses24HourClock: false }),
     });
-    const { store } = await launch({ history }, { device, clock: createFakeClock(NEXT_MONDAY) });
+    const { store } = await launchStore(
+      { history },
+      { device, clock: createFakeClock(NEXT_MONDAY) },
+    );
     return store.getState();
   }
 
@@ -135,13 +138,13 @@ describe("regeneration", () => {
   const history = [createEntry("2027-01-05T10:00")];
 
   it("computes the source hash that other app versions compute", async () => {
-    const { store } = await launch({ history });
+    const { store } = await launchStore({ history });
 
     expect(store.getState().letters.items[0].sourceHash).toBe("2-a9999a47");
   });
 
   it("keeps a letter when only a later week changes", async () => {
-    const { store } = await launch({ history });
+    const { store } = await launchStore({ history });
     const { items } = store.getState().letters;
 
     mergeEntries(store, [createEntry("2027-01-11T07:00")]);
@@ -150,7 +153,7 @@ describe("regeneration", () => {
   });
 
   it("regenerates a letter when the week before it changes", async () => {
-    const { store } = await launch({ history });
+    const { store } = await launchStore({ history });
 
     mergeEntries(store, createEntries("2026-12-30T10:00", [null, null, null]));
 
@@ -158,7 +161,7 @@ describe("regeneration", () => {
   });
 
   it("regenerates a letter when a feeling changes its value", async () => {
-    const { store } = await launch({ history });
+    const { store } = await launchStore({ history });
     const [{ session, feeling }] = history;
 
     mergeEntries(store, [{ session, feeling: { ...feeling!, value: "tight" } }]);
@@ -167,10 +170,10 @@ describe("regeneration", () => {
   });
 
   it("keeps a synced letter whose sessions have not all arrived", async () => {
-    const { store: sender } = await launch({
+    const { store: sender } = await launchStore({
       history: [...history, createEntry("2027-01-06T10:00")],
     });
-    const { store: receiver } = await launch();
+    const { store: receiver } = await launchStore();
 
     mergeEntries(receiver, history, sender);
 
@@ -178,11 +181,11 @@ describe("regeneration", () => {
   });
 
   it("keeps a synced letter about as many sessions if the history is unchanged", async () => {
-    const { store: sender } = await launch(
+    const { store: sender } = await launchStore(
       { history: [createEntry("2027-01-06T10:00")] },
       { clock: createFakeClock(TEST_START_TIME + 1) },
     );
-    const { store: receiver } = await launch({ history });
+    const { store: receiver } = await launchStore({ history });
 
     mergeEntries(receiver, [], sender);
 
@@ -191,8 +194,8 @@ describe("regeneration", () => {
 
   it("replaces a synced letter about fewer sessions", async () => {
     const clock = createFakeClock(TEST_START_TIME + 1);
-    const { store: sender } = await launch({ history }, { clock });
-    const { store: receiver } = await launch({
+    const { store: sender } = await launchStore({ history }, { clock });
+    const { store: receiver } = await launchStore({
       history: [...history, createEntry("2027-01-06T10:00")],
     });
 
@@ -202,8 +205,10 @@ describe("regeneration", () => {
   });
 
   it("settles on two devices after one exchange", async () => {
-    const { store: first } = await launch({ history });
-    const { store: second } = await launch({ history: [createEntry("2027-01-06T10:00", "same")] });
+    const { store: first } = await launchStore({ history });
+    const { store: second } = await launchStore({
+      history: [createEntry("2027-01-06T10:00", "same")],
+    });
     mergeEntries(second, first.getState().history, first);
     const settledLetters = second.getState().letters.items;
 
@@ -222,7 +227,7 @@ describe("selectHasUnreadLetter", () => {
     ["the latest letter", "2027-01-04", false],
     ["an earlier letter", "2026-12-28", true],
   ])("after opening %s", async (_name, weekStart, expected) => {
-    const { store } = await launch({ history });
+    const { store } = await launchStore({ history });
 
     store.dispatch(markLetterOpened(weekStart));
 
@@ -231,7 +236,7 @@ describe("selectHasUnreadLetter", () => {
 
   it("reports a new letter after one was opened while this clock was a year ahead", async () => {
     const clock = createFakeClock(Date.parse("2028-01-17T08:00:00+01:00"));
-    const { store } = await launch({}, { clock });
+    const { store } = await launchStore({}, { clock });
     store.dispatch(markLetterOpened("2028-01-10"));
 
     clock.setTime(NEXT_MONDAY);
@@ -240,8 +245,8 @@ describe("selectHasUnreadLetter", () => {
   });
 
   it("ignores a letter from a device whose clock is ahead", async () => {
-    const { store: sender } = await launch({}, { clock: createFakeClock(NEXT_MONDAY) });
-    const { store: receiver } = await launch();
+    const { store: sender } = await launchStore({}, { clock: createFakeClock(NEXT_MONDAY) });
+    const { store: receiver } = await launchStore();
 
     mergeEntries(receiver, [], sender);
 

@@ -7,7 +7,7 @@ import { updateCat } from "@/src/store/cat/thunks";
 import { feelingSaved, sessionSaved } from "@/src/store/slices/historySlice";
 import { patternSaved } from "@/src/store/slices/patternsSlice";
 import { selectSyncPhase } from "@/src/store/sync/selectors";
-import { flushPromises } from "@/test/createTestStore";
+import { flushPromises, type TestApp } from "@/test/createTestStore";
 import { createPattern, createSession, TEST_START_TIME } from "@/test/fixtures";
 import {
   failRequests,
@@ -15,7 +15,6 @@ import {
   launchLinkedDevice,
   launchSyncedDevice,
   restartDevice,
-  type TestDevice,
 } from "@/test/syncDevices";
 
 const SEED = 20270111;
@@ -28,7 +27,7 @@ const SETTLING_TIME_MS = 400_000;
 beforeEach(() => jest.useFakeTimers());
 
 /** What can happen on one device. `value` is a small random integer. */
-const DEVICE_STEPS: Record<string, (device: TestDevice, value: number) => unknown> = {
+const DEVICE_STEPS: Record<string, (device: TestApp, value: number) => unknown> = {
   renameCat: ({ store }, value) => store.dispatch(updateCat({ name: `Cat ${value}` })),
   saveSession: ({ store, services }) =>
     store.dispatch(sessionSaved(createSession({ startedAt: services.clock.getTime() }))),
@@ -75,7 +74,7 @@ const stepArbitrary = fc.record({
   value: fc.nat(9),
 });
 
-function getSyncedRecords({ store }: TestDevice) {
+function getSyncedRecords({ store }: TestApp) {
   const { cat, patterns, history, letters } = store.getState();
   return {
     cat,

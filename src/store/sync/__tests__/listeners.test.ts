@@ -1,7 +1,7 @@
 import { updateCat } from "@/src/store/cat/thunks";
 import { syncSwitched } from "@/src/store/slices/syncSlice";
 import { selectSyncPhase } from "@/src/store/sync/selectors";
-import { flushPromises } from "@/test/createTestStore";
+import { flushPromises, type TestApp } from "@/test/createTestStore";
 import {
   failRequests,
   getServerGroup,
@@ -9,7 +9,6 @@ import {
   goOnline,
   launchLinkedDevice,
   launchSyncedDevice,
-  type TestDevice,
 } from "@/test/syncDevices";
 
 beforeEach(() => jest.useFakeTimers());
@@ -18,7 +17,7 @@ afterEach(() => {
   jest.restoreAllMocks();
 });
 
-async function renameCat({ store }: TestDevice) {
+async function renameCat({ store }: TestApp) {
   store.dispatch(updateCat({ name: "Tofu" }));
   await flushPromises();
 }

@@ -12,7 +12,7 @@ import {
   unlinkThisDevice,
 } from "@/src/store/sync/manageGroup";
 import { selectSyncPhase } from "@/src/store/sync/selectors";
-import { createTestStore, flushPromises } from "@/test/createTestStore";
+import { createTestStore, flushPromises, type TestApp } from "@/test/createTestStore";
 import { createCat, createSession, TEST_START_TIME } from "@/test/fixtures";
 import {
   failRequests,
@@ -25,7 +25,6 @@ import {
   linkDevices,
   rejectPushes,
   restartDevice,
-  type TestDevice,
 } from "@/test/syncDevices";
 
 beforeEach(() => jest.useFakeTimers());
@@ -35,7 +34,7 @@ function createOneSessionState() {
   return { history: [{ session: createSession(), feeling: null }] };
 }
 
-function getDeviceId({ store }: TestDevice) {
+function getDeviceId({ store }: TestApp) {
   return store.getState().sync.membership!.deviceId;
 }
 

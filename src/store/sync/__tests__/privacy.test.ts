@@ -3,21 +3,15 @@ import { updateCat } from "@/src/store/cat/thunks";
 import { DEFAULT_PREFERENCES } from "@/src/lib/records/preferences";
 import { callSettingsChanged } from "@/src/store/slices/callSettingsSlice";
 import { feelingSaved, sessionSaved } from "@/src/store/slices/historySlice";
-import { flushPromises } from "@/test/createTestStore";
+import { flushPromises, type TestApp } from "@/test/createTestStore";
 import { createFeeling, createSession } from "@/test/fixtures";
-import {
-  goOffline,
-  goOnline,
-  launchDevice,
-  launchSyncedDevice,
-  type TestDevice,
-} from "@/test/syncDevices";
+import { goOffline, goOnline, launchDevice, launchSyncedDevice } from "@/test/syncDevices";
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
 
 /** Changes call settings, answers a call, renames the cat, and leaves and returns to the app. */
-async function simulateUsage(device: TestDevice) {
+async function simulateUsage(device: TestApp) {
   const { store, services } = device;
   store.dispatch(callSettingsChanged({ perDay: 7, sound: "shortMeow" }));
   await flushPromises();

@@ -7,7 +7,7 @@ import { patternSaved } from "@/src/store/slices/patternsSlice";
 import { syncSwitched } from "@/src/store/slices/syncSlice";
 import { turnSyncOn } from "@/src/store/sync/joinGroup";
 import { syncRecords } from "@/src/store/sync/syncRecords";
-import { flushPromises } from "@/test/createTestStore";
+import { flushPromises, type TestApp } from "@/test/createTestStore";
 import {
   createCat,
   createFeeling,
@@ -26,14 +26,13 @@ import {
   launchSyncedDevice,
   rejectPushes,
   restartDevice,
-  type TestDevice,
 } from "@/test/syncDevices";
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
 
 /** Returns the number of sessions in each push that had any. */
-function getPushedSessionCounts({ services }: TestDevice) {
+function getPushedSessionCounts({ services }: TestApp) {
   return services.api.requests
     .filter(({ name }) => name === "pushRecords")
     .map(({ parameters }) => (parameters[1] as ApiSchemas["PushRequest"]).records.sessions.length)

@@ -2,19 +2,13 @@ import { dataErased } from "@/src/store/actions";
 import { toggleSessionPause } from "@/src/store/session/controls";
 import { leaveSession } from "@/src/store/session/finishSession";
 import { startSession } from "@/src/store/session/startSession";
-import { createTestStore, flushPromises } from "@/test/createTestStore";
+import { createTestStore } from "@/test/createTestStore";
 import { TEST_START_TIME } from "@/test/fixtures";
-
-async function startWindDown() {
-  const { store, services } = await createTestStore();
-  store.dispatch(startSession({ kind: "windDown", source: "home" }));
-  await flushPromises();
-  return { store, services };
-}
+import { createStoreInSession, WIND_DOWN } from "@/test/session";
 
 describe("Wind down's Live Activity", () => {
   it("counts down five minutes from the end of the lead-in", async () => {
-    const { services } = await startWindDown();
+    const { services } = await createStoreInSession(WIND_DOWN);
 
     expect(services.liveActivity.getCountdown()).toEqual({
       catName: "Miso",
@@ -34,7 +28,7 @@ describe("Wind down's Live Activity", () => {
   });
 
   it("gets no update while the breaths run", async () => {
-    const { services } = await startWindDown();
+    const { services } = await createStoreInSession(WIND_DOWN);
     const show = jest.spyOn(services.liveActivity, "show");
 
     services.audio.advancePlayback(120_000);
@@ -43,7 +37,7 @@ describe("Wind down's Live Activity", () => {
   });
 
   it("freezes at the position of a pause", async () => {
-    const { services } = await startWindDown();
+    const { services } = await createStoreInSession(WIND_DOWN);
     services.audio.advancePlayback(65_000);
 
     services.audio.pressLockScreenButton("pause");
@@ -52,7 +46,7 @@ describe("Wind down's Live Activity", () => {
   });
 
   it("ends later by the length of a pause", async () => {
-    const { store, services } = await startWindDown();
+    const { store, services } = await createStoreInSession(WIND_DOWN);
     services.audio.advancePlayback(65_000);
     store.dispatch(toggleSessionPause());
     services.audio.advancePlayback(40_000);
@@ -67,7 +61,7 @@ describe("Wind down's Live Activity", () => {
   });
 
   it("ends when Wind down completes on a locked phone", async () => {
-    const { services } = await startWindDown();
+    const { services } = await createStoreInSession(WIND_DOWN);
     services.lifecycle.setForeground(false);
 
     services.audio.advancePlayback(303_000);
@@ -79,7 +73,7 @@ describe("Wind down's Live Activity", () => {
     ["the user leaves the session", leaveSession()],
     ["all data is erased", dataErased()],
   ])("ends when %s", async (_description, action) => {
-    const { store, services } = await startWindDown();
+    const { store, services } = await createStoreInSession(WIND_DOWN);
 
     store.dispatch(action);
 
@@ -87,7 +81,7 @@ describe("Wind down's Live Activity", () => {
   });
 
   it("ends on the launch after the process was killed", async () => {
-    const { storage, liveActivity } = (await startWindDown()).services;
+    const { storage, liveActivity } = (await createStoreInSession(WIND_DOWN)).services;
 
     await createTestStore({ services: { storage, liveActivity } });
 
@@ -95,7 +89,7 @@ describe("Wind down's Live Activity", () => {
   });
 
   it("ends on the next foreground when the system refused to end it", async () => {
-    const { services } = await startWindDown();
+    const { services } = await createStoreInSession(WIND_DOWN);
     services.lifecycle.setForeground(false);
     jest.spyOn(services.liveActivity, "end").mockResolvedValueOnce();
     services.audio.advancePlayback(303_000);
