@@ -22,13 +22,18 @@ import { WindDownOptions } from "./WindDownOptions";
 
 const MIN_ROOM_HEIGHT = 210;
 
+/** A component of its own, so that Begin does not render the screen again before the sound starts. */
+function TrackPreparer(): ReactNode {
+  useTrackPreparation((state) => [selectWindDownPlan(state)]);
+  return null;
+}
+
 export default function WindDownScreen(): ReactNode {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
   const appearance = useAppSelector(selectAppearance);
-  useTrackPreparation((state) => [selectWindDownPlan(state)]);
 
   const beginButton = (
     <Button
@@ -41,6 +46,7 @@ export default function WindDownScreen(): ReactNode {
 
   return (
     <DarkTheme>
+      <TrackPreparer />
       <View style={[styles.screen, isWide && styles.row]}>
         <View style={[styles.close, { top: insets.top + 4, left: insets.left + SMALL_GAP }]}>
           <IconButton
