@@ -1,3 +1,5 @@
+import { formatCount } from "@/src/lib/formatters";
+
 import { getCycleSeconds, type SessionPlan } from "./sessionPlan";
 
 const DIM_SECONDS = 30;
@@ -13,5 +15,5 @@ export function formatRemainingTime(plan: SessionPlan, breathIndex: number): str
   const seconds = (plan.breathCount - breathIndex) * getCycleSeconds(plan.durations);
   if (seconds < 60) return "Less than a minute left";
   const minutes = Math.round(seconds / 60);
-  return minutes === 1 ? "1 minute left" : `${minutes} minutes left`;
+  return `${formatCount(minutes, "minute")} left`;
 }
