@@ -1,3 +1,5 @@
+import "@/src/app/desktop/focusRing.css";
+
 import { registerRootComponent } from "expo";
 import type { ReactNode } from "react";
 

@@ -23,12 +23,6 @@
       #root {
         display: flex;
       }
-      /* Two colours, so that the ring shows on light screens, dark screens and artwork. */
-      :focus-visible:not(input, [role="dialog"] [tabindex="-1"]) {
-        outline: 2px solid #171a2e;
-        outline-offset: -2px;
-        box-shadow: 0 0 0 2px #f2b65a;
-      }
     </style>
   </head>
   <body>

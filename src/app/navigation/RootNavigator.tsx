@@ -11,7 +11,7 @@ import { WIND_DOWN_COLORS } from "@/src/ui/styles/colors";
 
 import { LAZY_SCREENS } from "./lazyScreens";
 import type { RootStackParamList } from "./routes";
-import { renderInBoundary } from "./ScreenBoundary";
+import { renderStackScreen } from "./screenLayouts";
 import { TabNavigator } from "./TabNavigator";
 import { useScreenPreloading } from "./useScreenPreloading";
 
@@ -28,7 +28,7 @@ export function RootNavigator(): ReactNode {
   useScreenPreloading();
 
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderInBoundary}>
+    <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderStackScreen}>
       {isOnboarded ? (
         <Stack.Group>
           <Stack.Screen name="Tabs" component={TabNavigator} options={{ animation: "fade" }} />

@@ -9,7 +9,7 @@ interface ScreenBoundaryProps {
 }
 
 /** Shows the background while a screen loads, and a way forward if it throws. */
-class ScreenBoundary extends Component<ScreenBoundaryProps, { hasError: boolean }> {
+export class ScreenBoundary extends Component<ScreenBoundaryProps, { hasError: boolean }> {
   state = { hasError: false };
 
   static getDerivedStateFromError(): { hasError: boolean } {
@@ -29,8 +29,4 @@ class ScreenBoundary extends Component<ScreenBoundaryProps, { hasError: boolean 
       </Screen>
     );
   }
-}
-
-export function renderInBoundary({ children }: ScreenBoundaryProps): React.JSX.Element {
-  return <ScreenBoundary>{children}</ScreenBoundary>;
 }

@@ -8,7 +8,7 @@ import { BottomTabBar } from "./BottomTabBar";
 import { LAZY_SCREENS } from "./lazyScreens";
 import { NavigationRail } from "./NavigationRail";
 import type { TabParamList } from "./routes";
-import { renderInBoundary } from "./ScreenBoundary";
+import { renderTabScreen } from "./screenLayouts";
 import { getTabItems } from "./tabItems";
 
 const Tabs = createBottomTabNavigator<TabParamList>();
@@ -20,7 +20,7 @@ export function TabNavigator(): ReactNode {
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false, tabBarPosition: isWide ? "left" : "bottom" }}
-      screenLayout={renderInBoundary}
+      screenLayout={renderTabScreen}
       tabBar={(props) => <TabBar items={getTabItems(props)} />}
     >
       <Tabs.Screen name="Home" component={HomeScreen} />

@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { type ReactNode, useEffect } from "react";
 import { FormProvider, useForm } from "react-hook-form";
 
+import { renderStackScreen } from "@/src/app/navigation/screenLayouts";
 import { useAppSelector } from "@/src/hooks/store";
 import { DEFAULT_SCHEDULE } from "@/src/lib/records/callSettings";
 
@@ -31,6 +32,7 @@ export function OnboardingScreen(): ReactNode {
     <FormProvider {...form}>
       <Stack.Navigator
         screenOptions={{ headerShown: false, animation: isSideBySide ? "fade" : "default" }}
+        screenLayout={renderStackScreen}
       >
         <Stack.Screen name="Name" component={NameStep} />
         <Stack.Screen name="Hours" component={HoursStep} />
