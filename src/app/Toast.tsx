@@ -27,7 +27,12 @@ export function Toast(): ReactNode {
   return (
     <View role="status" style={[styles.region, { bottom: insets.bottom + TAB_BAR_CLEARANCE }]}>
       {toast && (
-        <View style={[styles.toast, { backgroundColor: colors.inverseSurface }]}>
+        <View
+          style={[
+            styles.toast,
+            { backgroundColor: colors.inverseSurface, borderColor: colors.outline },
+          ]}
+        >
           <Text variant="smallBold" color="inverseOnSurface">
             {toast.message}
           </Text>
@@ -49,6 +54,7 @@ const styles = StyleSheet.create({
     maxWidth: 480,
     paddingHorizontal: SCREEN_PADDING,
     paddingVertical: 14,
+    borderWidth: 1,
     borderRadius: RADIUS.card,
     boxShadow: "0 6px 20px rgba(7, 6, 10, 0.3)",
   },

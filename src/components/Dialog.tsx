@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useColors } from "@/src/hooks/useColors";
 import { GAP, RADIUS, SCREEN_PADDING } from "@/src/ui/styles/layout";
@@ -28,6 +29,8 @@ export function Dialog({
   children,
 }: DialogProps): ReactNode {
   const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const insetStyle = { paddingTop: insets.top + GAP, paddingBottom: insets.bottom + GAP };
   return (
     <Modal
       aria-label={title}
@@ -42,7 +45,10 @@ export function Dialog({
         behavior="padding"
         style={[styles.backdrop, { backgroundColor: colors.backdrop }]}
       >
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, insetStyle]}
+        >
           {/* A browser focuses this view first, so that a second Enter does not confirm. */}
           <View tabIndex={-1} style={[styles.dialog, { backgroundColor: colors.background }]}>
             <Text role="heading" variant="heading">
@@ -71,7 +77,7 @@ export function Dialog({
 
 const styles = StyleSheet.create({
   backdrop: { flex: 1 },
-  content: { flexGrow: 1, alignItems: "center", justifyContent: "center", padding: GAP },
+  content: { flexGrow: 1, alignItems: "center", justifyContent: "center", paddingHorizontal: GAP },
   dialog: {
     zIndex: 1,
     width: "100%",

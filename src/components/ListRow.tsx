@@ -2,8 +2,10 @@ import chevronRightIcon from "@iconify-icons/mdi/chevron-right";
 import type { ReactNode } from "react";
 import { type PressableProps, StyleSheet, View } from "react-native";
 
+import { useHasLargeText } from "@/src/hooks/useHasLargeText";
 import { GAP, SMALL_GAP } from "@/src/ui/styles/layout";
 
+import { PlusBadge } from "./Badge";
 import { Icon, type IconSource } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
@@ -14,11 +16,14 @@ export interface ListRowProps extends Pick<
 > {
   title: string;
   description?: string;
+  /** Omitted at large text sizes. */
   icon?: IconSource;
   /** Takes the place of `icon`. */
   leading?: ReactNode;
   /** Stands beside the title. */
   badge?: ReactNode;
+  /** Shows the Plus badge beside the title, and tells a screen reader the same. */
+  hasPlusBadge?: boolean;
   /** A row with `onPress` shows a chevron unless this is set. It must hold no control then. */
   trailing?: ReactNode;
   onPress?: () => void;
@@ -28,21 +33,24 @@ export function ListRow({
   title,
   description,
   icon,
-  leading = icon && <Icon icon={icon} color="secondary" />,
+  leading,
   badge,
+  hasPlusBadge = false,
   onPress,
   trailing = onPress && <Icon icon={chevronRightIcon} size={22} color="onSurfaceVariant" />,
   ...controlProps
 }: ListRowProps): ReactNode {
+  const hasLargeText = useHasLargeText();
   const content = (
     <>
-      {leading}
+      {leading ?? (icon && !hasLargeText && <Icon icon={icon} color="secondary" />)}
       <View style={styles.texts}>
         <View style={styles.titleLine}>
           <Text variant="bodyBold" style={styles.title}>
             {title}
           </Text>
           {badge}
+          {hasPlusBadge && <PlusBadge />}
         </View>
         {description !== undefined && (
           <Text variant="small" color="onSurfaceVariant">
@@ -58,6 +66,7 @@ export function ListRow({
   return (
     <Touchable
       label={description ? `${title}, ${description}` : title}
+      accessibilityHint={hasPlusBadge ? "Part of Purrtide Plus" : undefined}
       onPress={onPress}
       style={styles.row}
       {...controlProps}
@@ -76,7 +85,10 @@ const styles = StyleSheet.create({
     gap: GAP,
     minHeight: 54,
     paddingVertical: 10,
-    borderRadius: 8,
+    // Keeps the focus ring clear of the content.
+    marginHorizontal: -SMALL_GAP,
+    paddingHorizontal: SMALL_GAP,
+    borderRadius: 12,
   },
   texts: { flex: 1, gap: 1 },
   titleLine: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: SMALL_GAP },

@@ -1,7 +1,9 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { useAnnouncement } from "@/src/hooks/useAnnouncement";
 import { useColors } from "@/src/hooks/useColors";
+import { useHasLargeText } from "@/src/hooks/useHasLargeText";
 import { CARD_PADDING, GAP, RADIUS } from "@/src/ui/styles/layout";
 
 import { Icon, type IconSource } from "./Icon";
@@ -13,8 +15,9 @@ interface NoticeProps {
   icon: IconSource;
   title?: string;
   message: string;
-  /** Screen readers announce a notice with the `error` tone. */
   tone?: Tone;
+  /** Screen readers announce the notice. It defaults to `true` for the `error` tone. */
+  isAlert?: boolean;
   action?: { label: string; onPress: () => void };
 }
 
@@ -23,20 +26,21 @@ export function Notice({
   title,
   message,
   tone = "secondary",
+  isAlert = tone === "error",
   action,
 }: NoticeProps): ReactNode {
   const colors = useColors();
+  const hasLargeText = useHasLargeText();
   const { background, content } = TONES[tone];
-  const isError = tone === "error";
+  useAnnouncement(isAlert ? [title, message].filter(Boolean).join(". ") : null);
 
   return (
     <View style={[styles.notice, { backgroundColor: colors[background] }]}>
-      <Icon icon={icon} size={22} color={content} />
+      {!hasLargeText && <Icon icon={icon} size={22} color={content} />}
       <View style={styles.content}>
         <View
-          role={isError ? "alert" : undefined}
-          aria-live={isError ? "polite" : undefined}
-          style={styles.texts}
+          role={isAlert ? "alert" : undefined}
+          style={[styles.texts, hasLargeText && styles.fullWidth]}
         >
           {title !== undefined && (
             <Text variant="bodyBold" color={content}>
@@ -73,8 +77,11 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     alignItems: "center",
     columnGap: GAP,
+    paddingVertical: GAP,
   },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 150, paddingVertical: GAP },
-  action: { justifyContent: "center" },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  fullWidth: { flexBasis: "100%" },
+  // The target is taller than its label, and takes the extra height from the padding.
+  action: { justifyContent: "center", marginVertical: -10 },
   actionLabel: { textDecorationLine: "underline" },
 });

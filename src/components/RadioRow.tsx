@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useColors } from "@/src/hooks/useColors";
-import { RADIUS } from "@/src/ui/styles/layout";
+import { RADIUS, SMALL_GAP } from "@/src/ui/styles/layout";
 
 import { ListRow, type ListRowProps } from "./ListRow";
 
@@ -34,6 +34,6 @@ export function RadioRow({ isSelected, action, ...props }: RadioRowProps): React
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center" },
+  row: { flexDirection: "row", alignItems: "center", gap: SMALL_GAP },
   circle: { width: 22, height: 22, borderRadius: RADIUS.pill },
 });

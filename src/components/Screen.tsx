@@ -92,7 +92,7 @@ const styles = StyleSheet.create({
     flexWrap: "wrap",
     alignItems: "center",
     justifyContent: "space-between",
-    columnGap: GAP,
+    gap: GAP,
   },
   title: { flexShrink: 1 },
   footer: { gap: 4, paddingTop: 8 },

@@ -53,5 +53,5 @@ export function StepperRow({
 const styles = StyleSheet.create({
   row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", paddingVertical: 7 },
   stepper: { flexDirection: "row", alignItems: "center", marginLeft: "auto", marginRight: -4 },
-  value: { minWidth: 46 },
+  value: { minWidth: 46, paddingHorizontal: 4 },
 });

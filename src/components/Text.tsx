@@ -16,7 +16,11 @@ interface TextProps extends NativeTextProps {
 }
 
 /** At twice their size, single words in these variants would be wider than a phone. */
-const MAX_FONT_SCALES: Partial<Record<TypeVariant, number>> = { phase: 1.2, title: 1.4 };
+const MAX_FONT_SCALES: Partial<Record<TypeVariant, number>> = {
+  phase: 1.2,
+  title: 1.4,
+  heading: 1.7,
+};
 
 export function Text({
   variant = "body",

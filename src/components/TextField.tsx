@@ -1,11 +1,15 @@
 import { type ReactNode, type Ref, useState } from "react";
 import { StyleSheet, TextInput, type TextInputProps, View } from "react-native";
 
+import { useAnnouncement } from "@/src/hooks/useAnnouncement";
 import { useColors } from "@/src/hooks/useColors";
 import { CARD_PADDING, RADIUS, SMALL_GAP } from "@/src/ui/styles/layout";
 import { TYPE_STYLES } from "@/src/ui/styles/typography";
 
 import { Text } from "./Text";
+
+/** The field has one line, which would cut off a larger placeholder or link code. */
+const MAX_FONT_SCALE = 1.3;
 
 export interface TextFieldProps extends TextInputProps {
   /** The accessible name, and the placeholder unless one is given. */
@@ -27,12 +31,14 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const restingColor = isFocused ? colors.primary : colors.outline;
   const borderColor = error ? colors.error : restingColor;
+  useAnnouncement(error);
 
   return (
     <View style={styles.field}>
       <View style={[styles.box, { borderColor, backgroundColor: colors.surface }]}>
         <TextInput
           aria-label={label}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholder={label}
           placeholderTextColor={colors.onSurfaceVariant}
           selectionColor={colors.primary}
@@ -45,13 +51,17 @@ export function TextField({
           {...props}
         />
         {counter !== undefined && (
-          <Text variant="small" color={error ? "error" : "onSurfaceVariant"}>
+          <Text
+            variant="small"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            color={error ? "error" : "onSurfaceVariant"}
+          >
             {counter}
           </Text>
         )}
       </View>
       {Boolean(error) && (
-        <Text role="alert" aria-live="polite" variant="small" color="error" style={styles.error}>
+        <Text role="alert" variant="small" color="error" style={styles.error}>
           {error}
         </Text>
       )}

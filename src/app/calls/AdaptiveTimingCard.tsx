@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 
-import { PlusBadge } from "@/src/components/Badge";
 import { ListCard } from "@/src/components/Card";
 import { SwitchRow } from "@/src/components/SwitchRow";
 import { useAppDispatch, useAppSelector } from "@/src/hooks/store";
@@ -20,7 +19,7 @@ export function AdaptiveTimingCard(): ReactNode {
     <ListCard>
       <SwitchRow
         title="Adaptive timing"
-        badge={<PlusBadge />}
+        hasPlusBadge
         description={
           adaptive && !hasAnswers
             ? "Calls start to drift the day after you answer one."

@@ -79,7 +79,7 @@ export default function CustomizeScreen(): ReactNode {
       eyes="open"
       header={header}
       hasHeaderWall
-      sheetHeight={PICKERS_HEIGHT + (isPlus ? 0 : FOOTER_HEIGHT)}
+      minSheetHeight={PICKERS_HEIGHT + (isPlus ? 0 : FOOTER_HEIGHT)}
       footer={!isPlus && paywallButton}
     >
       <AppearancePickers

@@ -6,6 +6,10 @@ import { Touchable } from "@/src/components/Touchable";
 import { useColors } from "@/src/hooks/useColors";
 import { RADIUS, SCREEN_PADDING, SMALL_GAP } from "@/src/ui/styles/layout";
 
+const GRID_TILE_WIDTH = 98;
+/** Fits the longest label at font scale 1, and lets a fifth tile show at the edge of a phone. */
+const STRIP_TILE_WIDTH = 74;
+
 interface OptionPickerProps<Option extends string> {
   title: string;
   /** Stands beside the title. */
@@ -28,8 +32,9 @@ export function OptionPicker<Option extends string>({
   renderPicture,
 }: OptionPickerProps<Option>): ReactNode {
   const colors = useColors();
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const isGrid = width > height;
+  const tileWidth = Math.max(isGrid ? GRID_TILE_WIDTH : 0, STRIP_TILE_WIDTH * fontScale);
 
   const tiles = options.map((option) => {
     const isSelected = option === value;
@@ -43,7 +48,7 @@ export function OptionPicker<Option extends string>({
         label={labels[option]}
         aria-checked={isSelected}
         onPress={() => onChange(option)}
-        style={[styles.option, isGrid ? styles.gridOption : styles.stripOption]}
+        style={[styles.option, { width: tileWidth, flexGrow: isGrid ? 0 : 1 }]}
       >
         <View style={[styles.tile, { backgroundColor: colors.surface }]}>
           {renderPicture(option)}
@@ -87,9 +92,6 @@ const styles = StyleSheet.create({
   strip: { marginHorizontal: -SCREEN_PADDING },
   stripContent: { flexGrow: 1, gap: SMALL_GAP, paddingHorizontal: SCREEN_PADDING },
   option: { alignItems: "center", gap: 4, borderRadius: RADIUS.chip },
-  gridOption: { minWidth: 98 },
-  // Narrow enough that a fifth tile shows at the edge of a phone.
-  stripOption: { flexGrow: 1, minWidth: 72 },
   tile: {
     alignSelf: "stretch",
     height: 70,

@@ -8,6 +8,7 @@ import { CatAvatar } from "@/src/components/CatAvatar";
 import { Icon } from "@/src/components/Icon";
 import { Screen } from "@/src/components/Screen";
 import { Text } from "@/src/components/Text";
+import { useHasLargeText } from "@/src/hooks/useHasLargeText";
 import { CARD_PADDING, GAP, SMALL_GAP } from "@/src/ui/styles/layout";
 
 import { PRIVACY_SECTIONS, PRIVACY_SUMMARY, type PrivacySection } from "./privacyStatement";
@@ -35,11 +36,12 @@ function SectionCard({ icon, title, badge, paragraphs }: PrivacySection): ReactN
 
 export default function PrivacyScreen(): ReactNode {
   const navigation = useNavigation();
+  const hasLargeText = useHasLargeText();
   return (
     <Screen title="Privacy" onBack={navigation.goBack}>
       {/* Nothing else in the scrolling area takes focus, and a keyboard needs it to scroll. */}
       <Card background="secondaryContainer" tabIndex={0} style={styles.summary}>
-        <CatAvatar />
+        {!hasLargeText && <CatAvatar />}
         <Text variant="bodyBold" color="onSecondaryContainer" style={styles.summaryText}>
           {PRIVACY_SUMMARY}
         </Text>

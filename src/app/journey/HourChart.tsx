@@ -5,7 +5,7 @@ import { Card } from "@/src/components/Card";
 import { Text } from "@/src/components/Text";
 import { useAppSelector } from "@/src/hooks/store";
 import { useColors } from "@/src/hooks/useColors";
-import { useIsWideLayout } from "@/src/hooks/useIsWideLayout";
+import { useIsLargeWindow } from "@/src/hooks/useIsLargeWindow";
 import {
   countAnswers,
   type FeelingCounts,
@@ -19,7 +19,7 @@ import { ChartItem } from "./ChartItem";
 import { FeelingBar } from "./FeelingBar";
 import { useMeasuredWidth } from "./useMeasuredWidth";
 
-const MAX_BAR_HEIGHTS = { narrow: 84, wide: 150 };
+const MAX_BAR_HEIGHTS = { small: 84, large: 150 };
 /** Three segments at their smallest, with their gaps. */
 const MIN_BAR_HEIGHT = 13;
 /** With fewer answers, one answer would fill the chart. */
@@ -35,7 +35,7 @@ export function HourChart({ byHour }: { byHour: Map<number, FeelingCounts> }): R
   const colors = useColors();
   const { formatMinuteOfDay } = useAppSelector(selectFormatters);
   const uses24HourClock = useAppSelector((state) => state.environment.uses24HourClock);
-  const maxBarHeight = MAX_BAR_HEIGHTS[useIsWideLayout() ? "wide" : "narrow"];
+  const maxBarHeight = MAX_BAR_HEIGHTS[useIsLargeWindow() ? "large" : "small"];
   const characterWidth = CHARACTER_WIDTH * useWindowDimensions().fontScale;
   const [width, onLayout] = useMeasuredWidth();
 
@@ -44,8 +44,9 @@ export function HourChart({ byHour }: { byHour: Map<number, FeelingCounts> }): R
   const columnWidth = width / hours.length;
   const labelWidth = characterWidth * (uses24HourClock ? 2.8 : 4.5);
   const labelStep = Math.ceil(labelWidth / columnWidth);
-  // Skipping the first columns keeps a wide label inside the card.
+  // Skipping the outer columns keeps a wide label inside the card.
   const firstLabelIndex = Math.floor((labelStep - 1) / 2);
+  const lastLabelIndex = hours.length - 1 - firstLabelIndex;
   const countWidth = String(maxCount).length * characterWidth;
   const busiestHour = [...byHour].find(([, counts]) => countAnswers(counts) === maxCount)?.[0];
 
@@ -87,7 +88,7 @@ export function HourChart({ byHour }: { byHour: Map<number, FeelingCounts> }): R
               isCentered
               style={[styles.axisLabel, { width: labelWidth }]}
             >
-              {index % labelStep === firstLabelIndex
+              {index % labelStep === firstLabelIndex && index <= lastLabelIndex
                 ? formatAxisHour(hour, uses24HourClock)
                 : "\u00A0"}
             </Text>

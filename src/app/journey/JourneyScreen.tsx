@@ -1,4 +1,5 @@
 import { type ReactNode, useMemo, useState } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { Badge } from "@/src/components/Badge";
 import { Columns } from "@/src/components/Columns";
@@ -11,6 +12,7 @@ import { type JourneyRange, summarizeRange } from "@/src/lib/journey/summarizeFe
 import { getWeekPoints } from "@/src/lib/journey/trend";
 import { selectLetters } from "@/src/store/letters/selectors";
 import { selectIsPlus } from "@/src/store/selectors/effectiveSettings";
+import { COLUMN_MAX_WIDTH, GAP } from "@/src/ui/styles/layout";
 
 import { AllWeeksPreview } from "./AllWeeksPreview";
 import { BestOptions } from "./BestOptions";
@@ -48,9 +50,9 @@ export default function JourneyScreen(): ReactNode {
 
   if (countAnswers(summary.total) === 0) {
     return (
-      <Screen title="Journey" titleAccessory={hasHistory && rangeControl}>
+      <Screen title="Journey" titleAccessory={hasHistory && rangeControl} hasColumns>
         <JourneyMessage hasHistory={hasHistory} sessionCount={summary.sessionCount} />
-        {links}
+        <View style={styles.links}>{links}</View>
       </Screen>
     );
   }
@@ -83,3 +85,7 @@ export default function JourneyScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  links: { alignSelf: "center", width: "100%", maxWidth: COLUMN_MAX_WIDTH, gap: GAP },
+});

@@ -4,7 +4,7 @@ import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { Badge, PlusBadge } from "@/src/components/Badge";
+import { Badge } from "@/src/components/Badge";
 import { Button } from "@/src/components/Button";
 import { ListCard } from "@/src/components/Card";
 import { Icon } from "@/src/components/Icon";
@@ -28,7 +28,7 @@ export function PlusPreview({ actionLabel, children, ...rowProps }: PlusPreviewP
     <ListCard>
       <ListRow
         {...rowProps}
-        badge={<PlusBadge />}
+        hasPlusBadge
         trailing={<Icon icon={icon} size={22} color="onSurfaceVariant" />}
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { CatFace } from "@/src/components/artwork/CatFace";
 import { Card } from "@/src/components/Card";
@@ -16,13 +16,14 @@ import { ChartItem } from "./ChartItem";
 import { FeelingFill } from "./FeelingFill";
 import { useMeasuredWidth } from "./useMeasuredWidth";
 
-/** Below this width, each face stands above its count. */
+/** Below this width at font scale 1, each face stands above its count. */
 const MIN_INLINE_WIDTH = 310;
 
 /** The overall counts. Their swatches are the legend of the other charts. */
 export function TotalsCard({ summary }: { summary: FeelingSummary }): ReactNode {
   const { breed } = useAppSelector(selectAppearance);
   const [width, onLayout] = useMeasuredWidth();
+  const isInline = width / useWindowDimensions().fontScale >= MIN_INLINE_WIDTH;
   const { total, sessionCount } = summary;
   const unansweredCount = sessionCount - countAnswers(total);
 
@@ -36,10 +37,10 @@ export function TotalsCard({ summary }: { summary: FeelingSummary }): ReactNode 
           <ChartItem
             key={feeling}
             label={`${total[feeling]} ${feeling}`}
-            style={[styles.feeling, width >= MIN_INLINE_WIDTH && styles.inline]}
+            style={[styles.feeling, isInline && styles.inline]}
           >
             <CatFace breed={breed} feeling={feeling} size={44} />
-            <View style={width < MIN_INLINE_WIDTH && styles.centered}>
+            <View style={!isInline && styles.centered}>
               <Text variant="heading">{total[feeling]}</Text>
               <View style={styles.legend}>
                 <FeelingFill feeling={feeling} style={styles.swatch} />

@@ -6,7 +6,6 @@ import type { ReactNode } from "react";
 
 import { PlusPreview } from "@/src/app/journey/PlusPreview";
 import type { RootStackParamList } from "@/src/app/navigation/routes";
-import { PlusBadge } from "@/src/components/Badge";
 import { ListCard } from "@/src/components/Card";
 import { ListRow } from "@/src/components/ListRow";
 import { Text } from "@/src/components/Text";
@@ -40,7 +39,7 @@ export function LetterLinks(): ReactNode {
           <ListRow
             title="Earlier letters"
             icon={emailMultipleIcon}
-            badge={!isPlus && <PlusBadge />}
+            hasPlusBadge={!isPlus}
             onPress={() => navigation.navigate("Letters", undefined, { pop: true })}
           />
         </ListCard>

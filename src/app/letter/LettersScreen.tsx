@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
 
-import { Badge, PlusBadge } from "@/src/components/Badge";
+import { Badge } from "@/src/components/Badge";
 import { Button } from "@/src/components/Button";
 import { ListCard } from "@/src/components/Card";
 import { ListRow } from "@/src/components/ListRow";
@@ -37,7 +37,7 @@ export default function LettersScreen(): ReactNode {
           key={weekStart}
           title={title}
           description="Kept for you, and readable with Plus"
-          badge={<PlusBadge />}
+          hasPlusBadge
           onPress={() => navigation.navigate("Paywall")}
         />
       );

@@ -6,6 +6,7 @@ import { CatAvatar } from "@/src/components/CatAvatar";
 import { IconButton } from "@/src/components/IconButton";
 import { Text } from "@/src/components/Text";
 import { useAppSelector } from "@/src/hooks/store";
+import { useHasLargeText } from "@/src/hooks/useHasLargeText";
 import { selectCatName, selectFormatters, selectNow } from "@/src/store/selectors/common";
 import type { RootState } from "@/src/store/types";
 import { GAP } from "@/src/ui/styles/layout";
@@ -27,11 +28,12 @@ function selectAdoptionMonth(state: RootState): string {
 export function CatProfile(): ReactNode {
   const name = useAppSelector(selectCatName);
   const adoptionMonth = useAppSelector(selectAdoptionMonth);
+  const hasLargeText = useHasLargeText();
   const [isRenaming, setIsRenaming] = useState(false);
 
   return (
     <View style={styles.profile}>
-      <CatAvatar />
+      {!hasLargeText && <CatAvatar />}
       <View style={styles.texts}>
         <Text role="heading" variant={name.length > MAX_TITLE_NAME_LENGTH ? "heading" : "title"}>
           {name}

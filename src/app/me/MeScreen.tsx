@@ -1,7 +1,7 @@
 import helpIcon from "@iconify-icons/mdi/help-circle-outline";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { Room } from "@/src/components/artwork/Room";
 import { Columns } from "@/src/components/Columns";
@@ -9,10 +9,11 @@ import { ListRow } from "@/src/components/ListRow";
 import { PlusCard } from "@/src/components/plus/PlusCard";
 import { Screen } from "@/src/components/Screen";
 import { Text } from "@/src/components/Text";
+import { useIsLargeWindow } from "@/src/hooks/useIsLargeWindow";
 import { useIsWideLayout } from "@/src/hooks/useIsWideLayout";
 import { useRoomProps } from "@/src/hooks/useRoomProps";
 import { useServices } from "@/src/hooks/useServices";
-import { CARD_PADDING, COLUMN_MAX_WIDTH, RADIUS, SMALL_GAP } from "@/src/ui/styles/layout";
+import { CARD_PADDING, RADIUS, SMALL_GAP } from "@/src/ui/styles/layout";
 
 import { CatProfile } from "./CatProfile";
 import { CatSettingsCard } from "./CatSettingsCard";
@@ -21,7 +22,7 @@ import { SharingCard } from "./SharingCard";
 export default function MeScreen(): ReactNode {
   const navigation = useNavigation();
   const isWide = useIsWideLayout();
-  const hasSpaceForRoom = useWindowDimensions().width >= COLUMN_MAX_WIDTH;
+  const hasSpaceForRoom = useIsLargeWindow();
   const roomProps = useRoomProps();
   const { appVersion } = useServices().device;
 

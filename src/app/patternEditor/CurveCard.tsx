@@ -8,7 +8,7 @@ import { Icon } from "@/src/components/Icon";
 import { Text } from "@/src/components/Text";
 import { Touchable } from "@/src/components/Touchable";
 import { useColors } from "@/src/hooks/useColors";
-import { useIsWideLayout } from "@/src/hooks/useIsWideLayout";
+import { useIsLargeWindow } from "@/src/hooks/useIsLargeWindow";
 import { createThreeBreathPlan, getBreathingSeconds } from "@/src/lib/breathing/sessionPlan";
 import type { PhaseDurations } from "@/src/lib/records/pattern";
 import { GAP } from "@/src/ui/styles/layout";
@@ -26,7 +26,7 @@ interface CurveCardProps {
 
 export function CurveCard({ durations, onTry }: CurveCardProps): ReactNode {
   const colors = useColors();
-  const height = useIsWideLayout() ? 275 : 104;
+  const height = useIsLargeWindow() ? 275 : 104;
   const [width, setWidth] = useState(0);
   const curveWidth = width - 2 * STROKE_WIDTH;
   const path = getCurvePath(durations, curveWidth, height - BASE_HEIGHT - STROKE_WIDTH);

@@ -9,7 +9,7 @@ import { Columns } from "@/src/components/Columns";
 import { NameField } from "@/src/components/NameField";
 import { Screen } from "@/src/components/Screen";
 import { useAppDispatch, useAppSelector } from "@/src/hooks/store";
-import { useIsWideLayout } from "@/src/hooks/useIsWideLayout";
+import { useIsLargeWindow } from "@/src/hooks/useIsLargeWindow";
 import { type PatternValues, savePattern } from "@/src/store/patterns/thunks";
 import { selectIsPlus } from "@/src/store/selectors/effectiveSettings";
 import { startPatternTrial } from "@/src/store/session/startSession";
@@ -31,7 +31,7 @@ export default function PatternEditorScreen(): ReactNode {
   const patternId = useRoute<RouteProp<RootStackParamList, "PatternEditor">>().params?.patternId;
   const pattern = useAppSelector((state) => state.patterns.find(({ id }) => id === patternId));
   const isPlus = useAppSelector(selectIsPlus);
-  const isWide = useIsWideLayout();
+  const isLargeWindow = useIsLargeWindow();
 
   const { control, formState, handleSubmit, setError } = useForm({
     defaultValues: pickValues(pattern ?? NEW_PATTERN),
@@ -65,7 +65,7 @@ export default function PatternEditorScreen(): ReactNode {
         )
       }
       onBack={navigation.goBack}
-      footer={!isWide && saveButton}
+      footer={!isLargeWindow && saveButton}
       hasColumns
     >
       <Columns
@@ -76,7 +76,7 @@ export default function PatternEditorScreen(): ReactNode {
           <>
             <NameField control={control} name="name" label="Pattern name" />
             <PhaseSteppers control={control} />
-            {isWide && saveButton}
+            {isLargeWindow && saveButton}
           </>
         }
       />

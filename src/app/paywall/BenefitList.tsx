@@ -4,7 +4,7 @@ import pawIcon from "@iconify-icons/mdi/paw";
 import tuneIcon from "@iconify-icons/mdi/tune-variant";
 import moonIcon from "@iconify-icons/mdi/weather-night";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Icon } from "@/src/components/Icon";
 import { Text } from "@/src/components/Text";
@@ -22,13 +22,20 @@ const BENEFITS = [
   },
 ];
 
+/** Below this window height, the list is smaller, so that the purchase button stays in view. */
+const COMPACT_HEIGHT = 700;
+
 export function BenefitList(): ReactNode {
+  const isCompact = useWindowDimensions().height < COMPACT_HEIGHT;
+
   return (
-    <View role="list" style={styles.list}>
+    <View role="list" style={isCompact ? styles.compactList : styles.list}>
       {BENEFITS.map(({ icon, text }) => (
         <View key={text} role="listitem" style={styles.item}>
           <Icon icon={icon} size={20} color="secondary" />
-          <Text style={styles.text}>{text}</Text>
+          <Text variant={isCompact ? "small" : "body"} style={styles.text}>
+            {text}
+          </Text>
         </View>
       ))}
     </View>
@@ -37,6 +44,7 @@ export function BenefitList(): ReactNode {
 
 const styles = StyleSheet.create({
   list: { gap: SMALL_GAP, marginBottom: 4 },
+  compactList: { gap: 3 },
   item: { flexDirection: "row", alignItems: "center", gap: GAP },
   text: { flex: 1 },
 });

@@ -15,7 +15,7 @@ import { BenefitList } from "./BenefitList";
 import { NoStoreNotice } from "./NoStoreNotice";
 import { PurchaseForm } from "./PurchaseForm";
 
-const SHEET_HEIGHT = 580;
+const MIN_SHEET_HEIGHT = 580;
 
 export default function PaywallScreen(): ReactNode {
   const dispatch = useAppDispatch();
@@ -34,7 +34,7 @@ export default function PaywallScreen(): ReactNode {
       appearance={{ ...appearance, room: "library" }}
       isNight
       eyes={isPlus ? "happy" : "closed"}
-      sheetHeight={SHEET_HEIGHT}
+      minSheetHeight={MIN_SHEET_HEIGHT}
       header={
         <IconButton
           label="Close"

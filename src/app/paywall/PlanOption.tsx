@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { RadioRow } from "@/src/components/RadioRow";
 import { Text } from "@/src/components/Text";
 import { useColors } from "@/src/hooks/useColors";
+import { useHasLargeText } from "@/src/hooks/useHasLargeText";
 import { getOfferTexts, type Offer, type PlanKind } from "@/src/lib/billing/offers";
 import { CARD_PADDING, RADIUS } from "@/src/ui/styles/layout";
 
@@ -18,6 +19,8 @@ export function PlanOption({ kind, offer, isSelected, onPress }: PlanOptionProps
   const colors = useColors();
   const { title, summary } = getOfferTexts(kind, offer);
   const borderColor = isSelected ? colors.primary : colors.outlineVariant;
+  const hasLargeText = useHasLargeText();
+  const price = <Text variant="bodyBold">{offer.displayPrice}</Text>;
 
   return (
     <View style={[styles.option, { borderColor, backgroundColor: colors.surface }]}>
@@ -25,7 +28,8 @@ export function PlanOption({ kind, offer, isSelected, onPress }: PlanOptionProps
         aria-label={`${title}, ${offer.displayPrice}, ${summary}`}
         title={title}
         description={summary}
-        trailing={<Text variant="bodyBold">{offer.displayPrice}</Text>}
+        badge={hasLargeText && price}
+        trailing={!hasLargeText && price}
         isSelected={isSelected}
         onPress={onPress}
       />

@@ -20,11 +20,7 @@ const PLAN_KINDS: PlanKind[] = ["yearly", "lifetime"];
 function ResultNotice({ result }: { result: keyof typeof BILLING_MESSAGES }): ReactNode {
   const message = BILLING_MESSAGES[result];
   if (result === "failed") return <Notice icon={cloudOffIcon} tone="error" message={message} />;
-  return (
-    <View role="alert" aria-live="polite">
-      <Notice icon={result === "pending" ? clockIcon : infoIcon} message={message} />
-    </View>
-  );
+  return <Notice icon={result === "pending" ? clockIcon : infoIcon} message={message} isAlert />;
 }
 
 export function PurchaseForm(): ReactNode {

@@ -3,7 +3,6 @@ import plusIcon from "@iconify-icons/mdi/plus";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 
-import { PlusBadge } from "@/src/components/Badge";
 import { ListCard } from "@/src/components/Card";
 import { IconButton } from "@/src/components/IconButton";
 import { ListRow } from "@/src/components/ListRow";
@@ -34,7 +33,7 @@ function CustomPatternRow({ pattern }: { pattern: Pattern }): ReactNode {
     <RadioRow
       title={pattern.name}
       description={describeDurations(durations)}
-      badge={!isPlus && <PlusBadge />}
+      hasPlusBadge={!isPlus}
       isSelected={isSelected}
       onPress={handleSelect}
       action={
@@ -64,7 +63,7 @@ export function CustomPatternsSection(): ReactNode {
           icon={plusIcon}
           title="New pattern"
           description={patterns.length === 0 ? "Shape each part of the breath" : undefined}
-          badge={!isPlus && <PlusBadge />}
+          hasPlusBadge={!isPlus}
           onPress={() => navigation.navigate("PatternEditor")}
         />
       </ListCard>

@@ -3,7 +3,6 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 
-import { PlusBadge } from "@/src/components/Badge";
 import { ListCard } from "@/src/components/Card";
 import { ListRow } from "@/src/components/ListRow";
 import { Section } from "@/src/components/Section";
@@ -33,7 +32,7 @@ export function PaceTuningSection(): ReactNode {
             icon={tuneIcon}
             title="Tune my pace"
             description={isTuned ? "Your tuned pace is saved" : "Follows how your sessions feel"}
-            badge={<PlusBadge />}
+            hasPlusBadge
             onPress={() => navigation.navigate("Paywall")}
           />
         )}

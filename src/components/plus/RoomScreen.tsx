@@ -28,8 +28,8 @@ interface RoomScreenProps {
   header: ReactNode;
   /** Keeps plain wall behind `header`, for text and for buttons without a background. */
   hasHeaderWall?: boolean;
-  /** The height that `children` need on a phone. The room takes the rest of the window. */
-  sheetHeight: number;
+  /** The least height of the sheet. It grows with `children` until the room is at its smallest. */
+  minSheetHeight: number;
   /** Stays below the scrolling content. */
   footer?: ReactNode;
   children: ReactNode;
@@ -42,7 +42,7 @@ interface RoomScreenProps {
 export function RoomScreen({
   header,
   hasHeaderWall = false,
-  sheetHeight,
+  minSheetHeight,
   footer,
   children,
   ...roomProps
@@ -53,22 +53,21 @@ export function RoomScreen({
   const isLandscape = width > height;
   const wallHeight = hasHeaderWall ? insets.top + HEADER_HEIGHT : 0;
   const minRoomHeight = Math.max(wallHeight, insets.top) + MIN_ROOM_HEIGHT;
-  const remainingHeight = Math.min(height - sheetHeight - insets.bottom, width * 0.8);
-  const roomHeight = Math.max(minRoomHeight, remainingHeight) + RADIUS.sheet;
+  const remainingHeight = Math.min(height - minSheetHeight - insets.bottom, width * 0.8);
+  const maxRoomHeight = Math.max(minRoomHeight, remainingHeight);
 
   const sheetStyle = isLandscape
     ? { width: Math.min(SIDE_SHEET_WIDTH, width * 0.55), paddingTop: insets.top }
-    : styles.bottomSheet;
+    : [
+        styles.bottomSheet,
+        { minHeight: height - maxRoomHeight, maxHeight: height - minRoomHeight },
+      ];
   const columnStyle = [styles.column, isLandscape && styles.sideColumn];
 
   return (
     <View style={[styles.fill, isLandscape && styles.row, { backgroundColor }]}>
       <ScreenStatusBar isOverDark={roomProps.isNight} />
-      <Room
-        {...roomProps}
-        wallHeight={wallHeight}
-        style={isLandscape ? styles.fill : { height: roomHeight }}
-      >
+      <Room {...roomProps} wallHeight={wallHeight}>
         <View style={[styles.header, { marginTop: insets.top, marginLeft: insets.left }]}>
           {header}
         </View>
@@ -97,7 +96,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SMALL_GAP,
   },
   bottomSheet: {
-    flex: 1,
+    flexShrink: 1,
     overflow: "hidden",
     marginTop: -RADIUS.sheet,
     borderTopLeftRadius: RADIUS.sheet,

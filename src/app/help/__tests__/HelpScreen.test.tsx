@@ -2,6 +2,7 @@ import { act, screen } from "@testing-library/react-native";
 
 import { createBackupText, createLinkedState } from "@/test/backup";
 import { flushPromises, type TestStoreOptions } from "@/test/createTestStore";
+import { createFakeLinks } from "@/test/fakes/fakeLinks";
 import { createFakeReview } from "@/test/fakes/fakeReview";
 import { createCat } from "@/test/fixtures";
 import { pressControl } from "@/test/pressControl";
@@ -58,5 +59,16 @@ describe("Help & privacy", () => {
     await pressControl("Cancel");
 
     expect(store.getState().cat?.name).toBe("Miso");
+  });
+});
+
+describe("Privacy, opened by a link before onboarding", () => {
+  it("goes back to the first step", async () => {
+    await renderApp({ state: {}, services: { links: createFakeLinks("purrtide://privacy") } });
+    await screen.findByRole("heading", { name: "On this device" });
+
+    await pressButton("Back");
+
+    expect(screen.getByRole("heading", { name: "Someone moved in" })).toBeOnTheScreen();
   });
 });

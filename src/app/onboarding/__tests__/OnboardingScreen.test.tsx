@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
-import { DeviceEventEmitter } from "react-native";
+import { AccessibilityInfo, DeviceEventEmitter } from "react-native";
 
 import { catSaved } from "@/src/store/slices/catSlice";
 import { flushPromises } from "@/test/createTestStore";
@@ -22,6 +22,15 @@ describe("the name step", () => {
     await submitCatName(catName);
 
     expect(screen.getByRole("alert")).toHaveTextContent(expectedError);
+  });
+
+  it("announces the error to a screen reader", async () => {
+    await renderNewInstall();
+    const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+    await submitCatName("");
+
+    expect(announce.mock.calls).toEqual([["Please enter a name."]]);
   });
 
   it("keeps the name after Back", async () => {
