@@ -1,7 +1,7 @@
 /** Captures each screen state to build/screenshots. SIZES, such as `phone,desktop`, narrows it. */
 import { test } from "@playwright/test";
 
-import { loadScreenStates } from "./support/screenStates";
+import { freezeScreen, loadScreenStates } from "./support/screenStates";
 
 const VIEWPORTS = {
   phone: { width: 390, height: 844 },
@@ -16,6 +16,7 @@ const sizeNames = process.env.SIZES?.split(",") ?? Object.keys(VIEWPORTS);
 for (const { name, open } of loadScreenStates()) {
   test(name, async ({ page }) => {
     await open(page);
+    await freezeScreen(page);
     for (const sizeName of sizeNames) {
       await page.setViewportSize(VIEWPORTS[sizeName]);
       for (const colorScheme of ["light", "dark"] as const) {
@@ -23,7 +24,6 @@ for (const { name, open } of loadScreenStates()) {
         await page.waitForTimeout(LAYOUT_DELAY_MS);
         await page.screenshot({
           path: `build/screenshots/${name}.${sizeName}.${colorScheme}.png`,
-          style: '[aria-label="Dev panel"] { display: none !important }',
         });
       }
     }

@@ -35,6 +35,17 @@ export default {
     await page.request.delete(`${URLS.api}/v1/cloud-copy`, { headers });
     await page.getByText("The cloud copy was deleted").waitFor();
   },
+  async "unlink-confirmation"(page) {
+    await openWithTablet(page);
+    await pressButton(page, /^Unlink tablet/);
+    await page.getByText("Unlink that tablet?").waitFor();
+  },
+  async "delete-confirmation"(page) {
+    await openCloudSync(page);
+    await turnSyncOn(page);
+    await pressButton(page, "Delete the cloud copy");
+    await page.getByText("Delete the cloud copy?").waitFor();
+  },
   async "wrong-code"(page) {
     await openCloudSync(page);
     await pressButton(page, /^Enter a code/);

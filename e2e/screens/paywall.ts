@@ -32,6 +32,20 @@ export default {
     await pressButton(page, "Subscribe");
     await page.getByText("Waiting for the store").waitFor();
   },
+  async cancelled(page) {
+    await openPaywall(page, "Purchases cancelled");
+    await pressButton(page, "Start free trial");
+    await page.getByRole("alert").waitFor();
+  },
+  async "nothing-to-restore"(page) {
+    await openPaywall(page);
+    await pressButton(page, "Restore");
+    await page.getByRole("alert").waitFor();
+  },
+  async "already-plus"(page) {
+    await openPaywall(page, "Grant yearly");
+    await page.getByRole("button", { name: "Done" }).waitFor();
+  },
   async success(page) {
     await openPaywall(page);
     await pressButton(page, "Start free trial");

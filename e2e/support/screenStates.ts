@@ -17,3 +17,12 @@ export function loadScreenStates() {
     return Object.entries(states).map(([name, open]) => ({ name: `${prefix}-${name}`, open }));
   });
 }
+
+/**
+ * Prepares a state for measurement or capture. It hides the dev panel's handle, which a release
+ * does not have, and stops the idle animation, which blinks and keeps the main thread busy.
+ */
+export async function freezeScreen(page: Page) {
+  await page.addStyleTag({ content: '[aria-label="Dev panel"] { display: none !important }' });
+  await page.emulateMedia({ reducedMotion: "reduce" });
+}
