@@ -67,7 +67,7 @@ describe("Privacy, opened by a link before onboarding", () => {
     await renderApp({ state: {}, services: { links: createFakeLinks("purrtide://privacy") } });
     await screen.findByRole("heading", { name: "On this device" });
 
-    await pressButton("Back");
+    await pressControl("Back");
 
     expect(screen.getByRole("heading", { name: "Someone moved in" })).toBeOnTheScreen();
   });
