@@ -6,7 +6,7 @@ import { Touchable } from "@/src/components/Touchable";
 import { useColors } from "@/src/hooks/useColors";
 import { RADIUS, SCREEN_PADDING, SMALL_GAP } from "@/src/ui/styles/layout";
 
-const GRID_TILE_WIDTH = 98;
+const GRID_TILE_WIDTH = 93;
 /** Fits the longest label at font scale 1, and lets a fifth tile show at the edge of a phone. */
 const STRIP_TILE_WIDTH = 74;
 
