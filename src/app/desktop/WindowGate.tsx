@@ -31,7 +31,8 @@ export function WindowGate({ windowLock, pendingStore, children }: WindowGatePro
   }, [windowLock, pendingStore]);
 
   if (store) return <App store={store}>{children}</App>;
-  if (!isOpenElsewhere) return null;
+  // The empty frame loads the fonts while the store is created.
+  if (!isOpenElsewhere) return <AppFrame>{null}</AppFrame>;
   return (
     <AppFrame>
       <Screen>

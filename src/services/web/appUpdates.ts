@@ -18,14 +18,23 @@ export async function activateDownloadedUpdate(): Promise<void> {
 export async function registerServiceWorker(onUpdateDownloaded: () => void): Promise<void> {
   const registration = await navigator.serviceWorker.register("/service-worker.js");
 
-  function watchDownload(): void {
-    registration.installing?.addEventListener("statechange", () => {
-      if (registration.waiting && registration.active) onUpdateDownloaded();
-    });
+  function reportDownload(): void {
+    if (registration.waiting && registration.active) onUpdateDownloaded();
   }
 
+  function watchDownload(): void {
+    registration.installing?.addEventListener("statechange", reportDownload);
+  }
+
+  function checkForUpdate(): void {
+    // The check fails while offline, and the next one repeats it.
+    registration.update().catch(() => {});
+  }
+
+  // The browser's own check can have started, or finished, since `activateDownloadedUpdate`.
+  reportDownload();
   watchDownload();
   registration.addEventListener("updatefound", watchDownload);
-  // The check fails while offline, and the next one repeats it.
-  setInterval(() => registration.update().catch(() => {}), HOUR_MS);
+  checkForUpdate();
+  setInterval(checkForUpdate, HOUR_MS);
 }
