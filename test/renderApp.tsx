@@ -1,4 +1,4 @@
-import { act, render } from "@testing-library/react-native";
+import { act, renderAsync } from "@testing-library/react-native";
 
 import { App } from "@/src/app/App";
 
@@ -8,7 +8,7 @@ import { waitForTabTransition } from "./waitForTabTransition";
 /** Launches the whole app on fakes and waits for its first screen. */
 export async function renderApp(options: TestStoreOptions = {}) {
   const { store, services } = await createTestStore(options);
-  render(<App store={store} />);
+  await renderAsync(<App store={store} />);
   await act(flushPromises);
   await waitForTabTransition();
   return { store, services };
