@@ -1,5 +1,7 @@
 import type { ClockService } from "@/src/services/clockService";
 
+const OFFSET_KEY = "purrtide-dev-clock-offset";
+
 export interface DevClock extends ClockService {
   /** Sets the app's time. It keeps running from there. */
   setTime(time: number): void;
@@ -9,10 +11,12 @@ export interface DevClock extends ClockService {
 
 export function createDevClock(systemClock: ClockService): DevClock {
   const listeners: (() => void)[] = [];
-  let offsetMs = 0;
+  // A browser keeps the offset across reloads, so that stored calls and sessions stay in the past.
+  let offsetMs = Number(globalThis.localStorage?.getItem(OFFSET_KEY) ?? 0);
 
   function setOffset(newOffsetMs: number): void {
     offsetMs = newOffsetMs;
+    globalThis.localStorage?.setItem(OFFSET_KEY, String(offsetMs));
     for (const listener of listeners) listener();
   }
 
