@@ -47,7 +47,7 @@ export function EraseRow(): ReactNode {
       {isConfirming && (
         <Dialog
           title="Erase everything?"
-          message={`${catName}, your history, letters, calls and settings are removed from this device. This can't be undone.`}
+          message={`This removes ${catName} and your history, letters, calls and settings from this device. This can't be undone.`}
           confirm={{ label: "Erase", onPress: confirmErase, variant: "destructive" }}
           onDismiss={() => setIsConfirming(false)}
         >
