@@ -14,7 +14,7 @@ it("acceptance check 10: lifetime stays active after a restart offline", async (
   await pressControl(/^Lifetime/, "radio");
   await pressControl("Buy lifetime");
   await screen.findByText("Welcome to Plus");
-  screen.unmount();
+  await screen.unmountAsync();
 
   const billing = createFakeBilling(createFakeClock());
   const network = createFakeNetwork();
