@@ -77,8 +77,8 @@ export class FakePlayer implements Player {
 
   emitStatus(overrides: Partial<PlayerStatus> = {}) {
     if (this.isReleased) return;
-    const status = { ...this.currentStatus, didJustFinish: this.hasEnded, ...overrides };
-    this.listeners.forEach((listener) => listener(status));
+    const playerStatus = { ...this.currentStatus, didJustFinish: this.hasEnded, ...overrides };
+    this.listeners.forEach((listener) => listener(playerStatus));
   }
 
   private assertUsable() {

@@ -39,8 +39,9 @@ export function getAgenda({ calls, rules, day, suspension, now }: AgendaRequest)
 
   const emptySlots = getSlots(rules, day).filter((slot) => !hasCallInSlot(dayCalls, slot));
   for (const { time } of emptySlots) {
-    const status = time <= now ? "earlier" : suspension;
-    if (status) entries.push({ id: `${time}`, time, status, usualAnswerMinute: null });
+    const slotStatus = time <= now ? "earlier" : suspension;
+    if (slotStatus)
+      entries.push({ id: `${time}`, time, status: slotStatus, usualAnswerMinute: null });
   }
   return entries.sort((left, right) => left.time - right.time);
 }
