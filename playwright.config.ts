@@ -14,7 +14,8 @@ export default defineConfig({
   outputDir: "build/e2e/results",
   fullyParallel: true,
   forbidOnly: true,
-  workers: 2,
+  // More than a small machine has cores, because several tests wait for a real session.
+  workers: 3,
   timeout: 120_000,
   expect: { timeout: 15_000 },
   reporter: "list",
