@@ -51,7 +51,16 @@ test.describe("the desktop export", () => {
   }
 
   async function deliverCall(page: Page) {
+    // The list is read only after `showNotification` has resolved, so that the two cannot race.
+    await page.evaluate(() => {
+      const { showNotification } = ServiceWorkerRegistration.prototype;
+      ServiceWorkerRegistration.prototype.showNotification = async function (...parameters) {
+        await showNotification.apply(this, parameters);
+        document.body.dataset.notification = "shown";
+      };
+    });
     await page.clock.fastForward("01:00");
+    await expect(page.locator("body")).toHaveAttribute("data-notification", "shown");
     await expect.poll(() => getNotifications(page)).toHaveLength(1);
     return (await getNotifications(page))[0];
   }
