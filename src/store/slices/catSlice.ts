@@ -10,7 +10,7 @@ export const catSlice = createSlice({
   reducers: {
     /** An edit made on this device. */
     catSaved: (_state, action: PayloadAction<Cat>) => action.payload,
-    /** The cat of a sync group or a backup replaces the local one, whatever its `updatedAt`. */
+    /** The cat of a joined sync group replaces the local one, whatever its `updatedAt`. */
     catAdopted: (_state, action: PayloadAction<Cat>) => action.payload,
   },
   extraReducers: (builder) => {
